@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  View,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { DISABLED_OPACITY, TOUCH_TARGET, usePalette } from '@/theme';
+
+interface Props extends Omit<PressableProps, 'style' | 'children'> {
+  style?: StyleProp<ViewStyle>;
+  /** Styles a visible shape that is smaller than the touch target around it. */
+  face?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** Whatever can be tapped: a button unless `role` says otherwise, washed faintly while pressed. */
+export function Touchable({ style, face, children, ...rest }: Props): ReactElement {
+  const { wash } = usePalette();
+  const dimmed = rest.disabled && !rest['aria-busy'];
+  return (
+    <Pressable role="button" {...rest} style={[styles.target, dimmed && styles.dimmed, style]}>
+      {({ pressed }) => {
+        const { borderRadius } = StyleSheet.flatten([style, face]);
+        const content = (
+          <>
+            {children}
+            {pressed && <View style={[styles.wash, { backgroundColor: wash, borderRadius }]} />}
+          </>
+        );
+        return face ? <View style={face}>{content}</View> : content;
+      }}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_TARGET },
+  dimmed: { opacity: DISABLED_OPACITY },
+  wash: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+});

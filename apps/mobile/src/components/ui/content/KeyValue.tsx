@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space, type ColorName } from '@/theme';
+import { Text } from '../basics/Text';
+
+interface Props {
+  label: string;
+  value: ReactNode;
+  /** For the line that matters most, such as a total. */
+  strong?: boolean;
+  color?: ColorName;
+  mono?: boolean;
+  testID?: string;
+}
+
+export function KeyValue({ label, value, strong, color, mono, testID }: Props): ReactElement {
+  const isText = typeof value === 'string' || typeof value === 'number';
+  return (
+    <View testID={testID} style={styles.row}>
+      <Text
+        variant={strong ? 'money' : 'body'}
+        color={strong ? 'text' : 'secondary'}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+      {isText ? (
+        <Text
+          variant={mono ? 'mono' : strong ? 'money' : 'body'}
+          tabular
+          align="right"
+          color={color}
+          style={styles.value}
+        >
+          {value}
+        </Text>
+      ) : (
+        value
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  label: { flex: 1 },
+  value: { maxWidth: '65%' },
+});

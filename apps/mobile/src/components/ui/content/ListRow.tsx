@@ -1,0 +1,83 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GUTTER, space, themedStyles, type ColorName } from '@/theme';
+import { Icon } from '../basics/Icon';
+import { useSurfaces } from '../basics/surfaces';
+import { Text } from '../basics/Text';
+import { TitledText } from '../basics/TitledText';
+import { Touchable } from '../basics/Touchable';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  /** Further lines under the subtitle. */
+  children?: ReactNode;
+  leading?: ReactNode;
+  value?: string;
+  valueColor?: ColorName;
+  /** A badge or note on the right, under the value. */
+  trailing?: ReactNode;
+  chevron?: boolean;
+  /** Leaves out the hairline, for the last row of a card. */
+  last?: boolean;
+  onPress?: () => void;
+  disabled?: boolean;
+  /** Makes a row that can be pressed a checkbox. */
+  checked?: boolean;
+  'aria-label'?: string;
+  testID?: string;
+}
+
+export function ListRow(props: Props): ReactElement {
+  const { title, subtitle, children, leading, value, valueColor, trailing, onPress, checked } =
+    props;
+  const styles = useStyles();
+  const surfaces = useSurfaces();
+  const content = (
+    <View style={[surfaces.row, styles.row, !props.last && styles.ruled]}>
+      {checked !== undefined && (
+        <Icon
+          name={checked ? 'checkbox' : 'square-outline'}
+          size={22}
+          color={checked ? 'accent' : 'inputEdge'}
+        />
+      )}
+      {leading}
+      <TitledText title={title} subtitle={subtitle}>
+        {children}
+      </TitledText>
+      {!!(value || trailing) && (
+        <View style={styles.end}>
+          {!!value && (
+            <Text variant="money" align="right" color={valueColor}>
+              {value}
+            </Text>
+          )}
+          {trailing}
+        </View>
+      )}
+      {props.chevron && <Icon name="chevron-forward" size={16} color="faint" />}
+    </View>
+  );
+  if (!onPress) return <View testID={props.testID}>{content}</View>;
+  return (
+    <Touchable
+      role={checked === undefined ? 'button' : 'checkbox'}
+      aria-checked={checked}
+      aria-label={props['aria-label']}
+      testID={props.testID}
+      disabled={props.disabled}
+      onPress={() => onPress()}
+      style={styles.edgeToEdge}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  row: { minHeight: 64 },
+  ruled: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: palette.hairline },
+  end: { alignItems: 'flex-end', gap: space.xs, maxWidth: '55%' },
+  edgeToEdge: { marginHorizontal: -GUTTER, paddingHorizontal: GUTTER },
+}));

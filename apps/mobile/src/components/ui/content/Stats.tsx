@@ -1,0 +1,91 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { CONTENT_WIDTH, space, type ColorName } from '@/theme';
+import { Icon, type IconName } from '../basics/Icon';
+import { Row } from '../basics/Stack';
+import { useSurfaces } from '../basics/surfaces';
+import { Text } from '../basics/Text';
+import { Touchable } from '../basics/Touchable';
+
+interface FigureProps {
+  label: string;
+  value: string;
+  caption?: string;
+  color?: ColorName;
+  icon?: IconName;
+  onPress?: () => void;
+  testID?: string;
+}
+
+/** The one figure that a page is about. */
+export function HeroFigure(props: FigureProps): ReactElement {
+  return <Figure {...props} hero />;
+}
+
+export function StatTile(props: FigureProps): ReactElement {
+  return <Figure {...props} hero={false} />;
+}
+
+function Figure(props: FigureProps & { hero: boolean }): ReactElement {
+  const { label, value, caption, color, icon, onPress, testID, hero } = props;
+  const surfaces = useSurfaces();
+  const style = hero ? styles.hero : [surfaces.card, styles.tile];
+  // A figure is never cut short or broken over two lines: lakhs and crores step down a size.
+  const [usual, smaller, fits] = hero
+    ? (['hero', 'title', 11] as const)
+    : (['figure', 'money', 9] as const);
+  const content = (
+    <>
+      <Row gap="xs">
+        {icon && <Icon name={icon} size={14} />}
+        <Text variant="label" color="secondary" style={!hero && styles.label}>
+          {label}
+        </Text>
+        {onPress && <Icon name="chevron-forward" size={14} color="faint" />}
+      </Row>
+      <Text
+        variant={value.length > fits ? smaller : usual}
+        tabular
+        color={color}
+        maxFontSizeMultiplier={hero ? 1.1 : 2}
+        style={!hero && styles.value}
+      >
+        {value}
+      </Text>
+      {!!caption && (
+        <Text variant="note" color="secondary">
+          {caption}
+        </Text>
+      )}
+    </>
+  );
+  const shared = { style, testID, children: content };
+  if (!onPress) return <View {...shared} />;
+  const spoken = [label, value, caption].filter(Boolean).join(', ');
+  return <Touchable {...shared} aria-label={spoken} onPress={() => onPress()} />;
+}
+
+/** Tiles two to a row: four in a wide window, and one with large text. */
+export function TileGrid({ children }: { children: ReactNode }): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const room = Math.min(width, CONTENT_WIDTH) / fontScale;
+  const perRow = room >= 680 ? 4 : room >= 320 ? 2 : 1;
+  return (
+    <View style={styles.grid}>
+      {Children.toArray(children).map((tile, index) => (
+        <View key={index} style={[styles.cell, { flexBasis: `${100 / perRow}%` }]}>
+          {tile}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { gap: 2, paddingVertical: space.xs },
+  tile: { flexGrow: 1, gap: space.xs, padding: space.md },
+  label: { flex: 1 },
+  value: { lineHeight: 30 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
+  cell: { flexGrow: 1, padding: space.xs },
+});

@@ -1,0 +1,36 @@
+import { use, type ReactElement, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+import { themedStyles } from '@/theme';
+import { Dialog } from './Dialog';
+import { CoverContext, useIsTopLayer } from './layers';
+import { Toast } from './Toast';
+
+/** The app or a sheet. Whichever is topmost also draws the cover, the toast and the dialog. */
+export function Layer({ id, children }: { id: string; children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const cover = use(CoverContext);
+  const isTop = useIsTopLayer(id);
+  return (
+    <>
+      <View aria-hidden={!!cover} style={[styles.content, !!cover && styles.covered]}>
+        {children}
+      </View>
+      {isTop && (
+        <>
+          {!!cover && <View style={styles.cover}>{cover}</View>}
+          <Toast />
+          <Dialog />
+        </>
+      )}
+    </>
+  );
+}
+
+// A browser's Tab key would still reach what is merely painted over.
+const outOfReach = Platform.OS === 'web' && { visibility: 'hidden' };
+
+const useStyles = themedStyles((palette) => ({
+  content: { flex: 1 },
+  covered: { pointerEvents: 'none', ...outOfReach },
+  cover: { position: 'absolute', inset: 0, backgroundColor: palette.page },
+}));

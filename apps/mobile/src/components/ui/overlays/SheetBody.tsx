@@ -1,0 +1,82 @@
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { GUTTER, space, themedStyles } from '@/theme';
+import { Text } from '../basics/Text';
+import { IconButton } from '../controls/IconButton';
+
+export interface SheetContent {
+  title: string;
+  subtitle?: string;
+  /** Called for the close button, a tap outside, a drag down, Back and Escape. */
+  onClose: () => void;
+  /** Stays under the title while the rest scrolls. */
+  pinned?: ReactNode;
+  /** Stays above the keyboard and the home bar. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+interface Props extends SheetContent {
+  maxHeight: number;
+  bottomInset: number;
+  keyboardOpen: boolean;
+}
+
+export function SheetBody(props: Props): ReactElement {
+  const { title, subtitle, onClose, pinned, footer, maxHeight, bottomInset } = props;
+  const styles = useStyles();
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+
+  // The keyboard shortens the sheet, which can leave the field being typed in below the fold.
+  const revealFocusedField = (visibleHeight: number): void => {
+    if (!props.keyboardOpen || !content.current) return;
+    TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, (_x, y, _w, height) =>
+      scroller.current?.scrollTo({ y: Math.max(0, y + height + space.xxl - visibleHeight) }),
+    );
+  };
+
+  return (
+    <View style={{ maxHeight, paddingBottom: bottomInset }} onAccessibilityEscape={onClose}>
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <Text role="heading" aria-level={2} variant="heading">
+            {title}
+          </Text>
+          {!!subtitle && <Text color="secondary">{subtitle}</Text>}
+        </View>
+        <IconButton icon="close" label="Close" variant="quiet" onPress={onClose} />
+      </View>
+      {!!pinned && <View style={styles.pinned}>{pinned}</View>}
+      <ScrollView
+        ref={scroller}
+        keyboardShouldPersistTaps="handled"
+        onLayout={(event) => revealFocusedField(event.nativeEvent.layout.height)}
+      >
+        <View ref={content} collapsable={false} style={styles.content}>
+          {props.children}
+        </View>
+      </ScrollView>
+      {!!footer && <View style={styles.footer}>{footer}</View>}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingLeft: GUTTER,
+    paddingRight: space.xs,
+  },
+  titles: { flex: 1, gap: 2, paddingVertical: 11 },
+  pinned: { gap: space.sm, paddingHorizontal: GUTTER, paddingBottom: space.sm },
+  content: { gap: space.md, padding: GUTTER, paddingTop: space.xs },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: GUTTER,
+    paddingVertical: space.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: palette.hairline,
+  },
+}));
