@@ -45,8 +45,8 @@ describe.each(Object.entries(palettes))('the %s palette', (_, palette) => {
     }
   });
 
-  test('keeps the label of a filled button readable', () => {
-    expect(contrast(palette.onAccent, [palette.accent])).toBeGreaterThanOrEqual(4.5);
+  test.each(TONES)('keeps a label readable on a button or chip filled with %s', (name) => {
+    expect(contrast(palette.onAccent, [palette[name]])).toBeGreaterThanOrEqual(4.5);
   });
 
   test('keeps the edge of an input visible', () => {

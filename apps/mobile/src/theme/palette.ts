@@ -52,7 +52,8 @@ const light: Palette = {
 
 export const palettes = { light, dark };
 
-/** A 10% fill of an opaque colour, faint enough for text of that colour to stay readable on it. */
+/** A fill of an opaque colour, faint enough for text of that colour to stay readable on it. */
 export function tint(color: string): string {
-  return `${color}1a`;
+  // Amber dark enough to read on white thins to grey, so its fill is a brighter amber.
+  return color === light.amber ? '#ffc24d33' : `${color}1a`;
 }

@@ -32,7 +32,10 @@ const FONTS = {
 void SplashScreen.preventAutoHideAsync();
 
 interface Props {
-  /** Drawn over everything, open sheets included. The app stays mounted beneath it. */
+  /**
+   * Drawn over everything, open sheets included; the app stays mounted beneath. It may ask
+   * questions, but cannot open a sheet.
+   */
   cover?: ReactNode;
   children: ReactNode;
 }

@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { KeyboardEvent, ReactElement, ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   View,
@@ -20,8 +21,22 @@ interface Props extends Omit<PressableProps, 'style' | 'children'> {
 export function Touchable({ style, face, children, ...rest }: Props): ReactElement {
   const { wash } = usePalette();
   const dimmed = rest.disabled && !rest['aria-busy'];
+  // In a browser, Pressable takes the space bar only for buttons, and not for radios or checkboxes.
+  const spaceBar = Platform.OS === 'web' &&
+    rest['aria-checked'] !== undefined && {
+      onKeyDown: (event: KeyboardEvent<HTMLElement>) => {
+        if (event.key !== ' ') return;
+        event.preventDefault();
+        event.currentTarget.click();
+      },
+    };
   return (
-    <Pressable role="button" {...rest} style={[styles.target, dimmed && styles.dimmed, style]}>
+    <Pressable
+      role="button"
+      {...spaceBar}
+      {...rest}
+      style={[styles.target, dimmed && styles.dimmed, style]}
+    >
       {({ pressed }) => {
         const { borderRadius } = StyleSheet.flatten([style, face]);
         const content = (

@@ -26,7 +26,7 @@ export function Banner({
   const color = usePalette()[tone];
   useAnnouncement(tone === 'red' ? [title, message].filter(Boolean).join('. ') : null);
   return (
-    <View style={[styles.banner, { borderColor: color, backgroundColor: tint(color) }]}>
+    <View style={[styles.banner, { borderColor: `${color}66`, backgroundColor: tint(color) }]}>
       <View
         role={tone === 'red' ? 'alert' : 'status'}
         style={[styles.notice, actions.length > 1 && styles.fullWidth]}

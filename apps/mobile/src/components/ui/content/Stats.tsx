@@ -1,6 +1,6 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { CONTENT_WIDTH, space, type ColorName } from '@/theme';
+import { CONTENT_WIDTH, space, type ColorName, type typeScale } from '@/theme';
 import { Icon, type IconName } from '../basics/Icon';
 import { Row } from '../basics/Stack';
 import { useSurfaces } from '../basics/surfaces';
@@ -26,14 +26,17 @@ export function StatTile(props: FigureProps): ReactElement {
   return <Figure {...props} hero={false} />;
 }
 
+/** A figure is never cut short: lakhs and crores step down a size to fit a 360-wide phone. */
+function sizeFor({ length }: string, hero: boolean): keyof typeof typeScale {
+  if (hero) return length <= 12 ? 'hero' : 'title';
+  if (length <= 9) return 'figure';
+  return length <= 12 ? 'barTitle' : 'money';
+}
+
 function Figure(props: FigureProps & { hero: boolean }): ReactElement {
   const { label, value, caption, color, icon, onPress, testID, hero } = props;
   const surfaces = useSurfaces();
   const style = hero ? styles.hero : [surfaces.card, styles.tile];
-  // A figure is never cut short or broken over two lines: lakhs and crores step down a size.
-  const [usual, smaller, fits] = hero
-    ? (['hero', 'title', 11] as const)
-    : (['figure', 'money', 9] as const);
   const content = (
     <>
       <Row gap="xs">
@@ -44,7 +47,7 @@ function Figure(props: FigureProps & { hero: boolean }): ReactElement {
         {onPress && <Icon name="chevron-forward" size={14} color="faint" />}
       </Row>
       <Text
-        variant={value.length > fits ? smaller : usual}
+        variant={sizeFor(value, hero)}
         tabular
         color={color}
         maxFontSizeMultiplier={hero ? 1.1 : 2}
@@ -69,7 +72,7 @@ function Figure(props: FigureProps & { hero: boolean }): ReactElement {
 export function TileGrid({ children }: { children: ReactNode }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const room = Math.min(width, CONTENT_WIDTH) / fontScale;
-  const perRow = room >= 680 ? 4 : room >= 320 ? 2 : 1;
+  const perRow = room >= 680 ? 4 : room >= 340 ? 2 : 1;
   return (
     <View style={styles.grid}>
       {Children.toArray(children).map((tile, index) => (

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { haptics } from '@/lib/haptics';
-import { GUTTER, TOUCH_TARGET, space, themedStyles, tint, usePalette, type Tone } from '@/theme';
+import { GUTTER, TOUCH_TARGET, space, themedStyles, usePalette, type Tone } from '@/theme';
 import { Icon, type IconName } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import { Touchable } from '../basics/Touchable';
@@ -22,8 +22,9 @@ interface Props {
 export function Chip({ label, onPress, selected, tone, icon, ...rest }: Props): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
-  const ink = selected ? (tone ?? 'accent') : 'text';
-  const glyph = selected ? 'checkmark' : icon;
+  // A solid fill marks the choice. A tick would widen the chip and move its neighbours mid-tap.
+  const fill = palette[tone ?? 'accent'];
+  const ink = selected ? 'onAccent' : 'text';
   return (
     <Touchable
       {...rest}
@@ -34,12 +35,9 @@ export function Chip({ label, onPress, selected, tone, icon, ...rest }: Props): 
         onPress();
       }}
       style={styles.target}
-      face={[
-        styles.face,
-        selected && { borderColor: palette[ink], backgroundColor: tint(palette[ink]) },
-      ]}
+      face={[styles.face, selected && { borderColor: fill, backgroundColor: fill }]}
     >
-      {glyph && <Icon name={glyph} size={16} color={selected ? ink : 'secondary'} />}
+      {icon && <Icon name={icon} size={16} color={selected ? ink : 'secondary'} />}
       <Text weight="medium" color={ink} style={styles.label}>
         {label}
       </Text>

@@ -10,14 +10,15 @@ export function Layer({ id, children }: { id: string; children: ReactNode }): Re
   const styles = useStyles();
   const cover = use(CoverContext);
   const isTop = useIsTopLayer(id);
+  const covered = isTop && !!cover;
   return (
     <>
-      <View aria-hidden={!!cover} style={[styles.content, !!cover && styles.covered]}>
+      <View aria-hidden={covered} style={[styles.content, covered && styles.covered]}>
         {children}
       </View>
       {isTop && (
         <>
-          {!!cover && <View style={styles.cover}>{cover}</View>}
+          {covered && <View style={styles.cover}>{cover}</View>}
           <Toast />
           <Dialog />
         </>

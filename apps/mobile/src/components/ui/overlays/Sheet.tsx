@@ -1,13 +1,14 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { use, useEffect, useRef, useState, type ReactElement } from 'react';
-import { Modal, Pressable, View, useWindowDimensions } from 'react-native';
+import { Modal, Platform, Pressable, View, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corner, ease, space, themedStyles } from '@/theme';
 import { Layer } from './Layer';
-import { CoverContext, useSheetLayer } from './layers';
+import { CoverContext, useIsTopLayer, useSheetLayer } from './layers';
+import { useQuestions } from './questions';
 import { SheetBody, type SheetContent } from './SheetBody';
 
 const SHEET_WIDTH = 560;
@@ -38,6 +39,9 @@ function OpenSheet({ id, visible, content }: OpenProps): ReactElement {
   const window = useWindowDimensions();
   const keyboard = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const covered = !!use(CoverContext);
+  // Phones hide a window that is under another from screen readers; a browser must be told.
+  const isTop = useIsTopLayer(id);
+  const asking = useQuestions((queue) => queue.length > 0);
   const sheet = useRef<BottomSheet>(null);
   const position = useSharedValue(-1);
   const scrim = useAnimatedStyle(() => ({ opacity: Math.min(1, position.get() + 1) }));
@@ -64,6 +68,7 @@ function OpenSheet({ id, visible, content }: OpenProps): ReactElement {
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={shown.title}
+      aria-hidden={Platform.OS === 'web' && (!isTop || asking)}
       onRequestClose={requestClose}
     >
       <GestureHandlerRootView>

@@ -2,8 +2,10 @@ import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
-import { GUTTER, space, themedStyles } from '@/theme';
+import { corner, space, themedStyles } from '@/theme';
+import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
+import { BAR_HEIGHT } from '../screens/titleTravel';
 
 const SHOWN_MS = 3000;
 
@@ -19,7 +21,7 @@ export function clearToast(): void {
   useToast.setState({ toast: null });
 }
 
-/** Sits at the top, where neither the keyboard nor a screen's main button is. */
+/** Sits under the header's bar, clear of Back, the keyboard and a screen's main button. */
 export function Toast(): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -33,9 +35,10 @@ export function Toast(): ReactElement | null {
 
   if (!toast) return null;
   return (
-    <View role="status" style={[styles.lane, { top: insets.top + space.sm }]}>
+    <View role="status" style={[styles.lane, { top: insets.top + BAR_HEIGHT + space.xs }]}>
       <View style={styles.toast}>
-        <Text weight="medium" color="page" align="center">
+        <Icon name="checkmark-circle" color="page" />
+        <Text weight="medium" color="page" style={styles.message}>
           {toast.message}
         </Text>
       </View>
@@ -46,16 +49,21 @@ export function Toast(): ReactElement | null {
 const useStyles = themedStyles((palette) => ({
   lane: {
     position: 'absolute',
-    left: GUTTER,
-    right: GUTTER,
+    left: space.sm,
+    right: space.sm,
     alignItems: 'center',
     pointerEvents: 'none',
   },
   toast: {
-    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    width: '100%',
+    maxWidth: 480,
     paddingHorizontal: space.lg,
-    paddingVertical: 10,
+    paddingVertical: 14,
     backgroundColor: palette.text,
-    borderRadius: 20,
+    borderRadius: corner.card,
   },
+  message: { flex: 1 },
 }));

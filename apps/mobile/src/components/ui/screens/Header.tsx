@@ -34,7 +34,7 @@ export function LargeHeader(props: LargeProps): ReactElement {
   const variant = title.length > LONG_TITLE ? 'longTitle' : 'title';
   const actionCount = actions?.length ?? 0;
   // With no back button, the title shares the bar's line and saves the height.
-  const top = back ? BAR_HEIGHT - space.xs : space.md;
+  const top = back ? BAR_HEIGHT - space.xs : space.sm;
   const { x, y, scale } = titleTravel({
     title: { ...box, top, fontSize: Number(typeScale[variant].fontSize) },
     barWidth: Math.min(window.width, CONTENT_WIDTH),
