@@ -1,0 +1,2 @@
+export const ITEM_KINDS = ['test', 'panel', 'package'] as const;
+export type ItemKind = (typeof ITEM_KINDS)[number];

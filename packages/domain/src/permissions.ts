@@ -1,0 +1,34 @@
+export const ROLES = ['owner', 'frontdesk', 'technician', 'pathologist', 'accounts'] as const;
+export type Role = (typeof ROLES)[number];
+
+export const ROLE_LABELS: Record<Role, string> = {
+  owner: 'Owner',
+  frontdesk: 'Front desk',
+  technician: 'Technician',
+  pathologist: 'Pathologist',
+  accounts: 'Accounts',
+};
+
+const GRANTS = {
+  /** Bills, payments and the dashboard's money. */
+  viewBills: ['owner', 'frontdesk', 'accounts'],
+  editBills: ['frontdesk'],
+  takePayments: ['frontdesk'],
+  correctTodaysPayments: ['frontdesk', 'accounts'],
+  correctPastPayments: ['accounts'],
+  enterResults: ['technician', 'pathologist'],
+  verifyResults: ['pathologist'],
+  viewReports: ['owner', 'frontdesk', 'technician', 'pathologist'],
+  previewReports: ['technician', 'pathologist'],
+  shareReports: ['owner', 'frontdesk', 'pathologist'],
+  viewSuppliers: ['owner', 'accounts'],
+  editSuppliers: ['accounts'],
+  viewBooks: ['owner', 'accounts'],
+  postVouchers: ['owner', 'accounts'],
+  editMasters: ['owner'],
+} as const satisfies Record<string, readonly Role[]>;
+
+export type Permission = keyof typeof GRANTS;
+
+export const can = (roles: readonly Role[], permission: Permission): boolean =>
+  GRANTS[permission].some((role) => roles.includes(role));
