@@ -1,0 +1,2 @@
+CREATE TRIGGER append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON payments
+EXECUTE FUNCTION refuse_rewrite();

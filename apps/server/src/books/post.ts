@@ -1,0 +1,33 @@
+import { financialYear, paise, type Voucher } from '@pathlab/domain';
+import { takeNumbers } from '../db/queries';
+import { ledgerEntries } from '../db/schema';
+import type { Context } from '../http/context';
+
+const NONE = paise(0);
+
+/**
+ * Posts vouchers to a branch's books, skipping those of no amount. It holds the branch's voucher
+ * counter until the commit, so call it once, after taking every other lock.
+ */
+export async function postVouchers(
+  ctx: Context,
+  source: { branchId: string; billId?: string },
+  vouchers: readonly Voucher[],
+): Promise<void> {
+  const moving = vouchers.filter(({ amount }) => amount !== 0);
+  for (const year of new Set(moving.map(({ day }) => financialYear(day)).sort())) {
+    const ofYear = moving.filter(({ day }) => financialYear(day) === year);
+    const first = await takeNumbers(ctx.tx, `voucher/${source.branchId}/${year}`, ofYear.length);
+    const entries = ofYear.flatMap(({ debit, credit, amount, ...voucher }, index) => {
+      const [to, from] = amount > 0 ? [debit, credit] : [credit, debit];
+      const size = paise(Math.abs(amount));
+      const userId = ctx.caller.user.id;
+      const shared = { ...source, ...voucher, serial: first + index, at: ctx.now, userId };
+      return [
+        { ...shared, account: to, otherAccount: from, debit: size, credit: NONE },
+        { ...shared, account: from, otherAccount: to, debit: NONE, credit: size },
+      ];
+    });
+    await ctx.tx.insert(ledgerEntries).values(entries);
+  }
+}

@@ -1,0 +1,88 @@
+import { DrizzleQueryError, sql } from 'drizzle-orm';
+import { PgDialect } from 'drizzle-orm/pg-core';
+import { drizzle, type PgRemoteDatabase } from 'drizzle-orm/pg-proxy';
+import { NIL, validate } from 'uuid';
+import { sqlState, type Connection, type Driver } from './driver';
+
+/** A transaction that can see only one lab. Queries started together share a round trip. */
+export type Tx = PgRemoteDatabase;
+
+export interface Database {
+  durable: boolean;
+  /** Every query in it sees the same moment. */
+  read<T>(labId: string, work: (tx: Tx) => Promise<T>): Promise<T>;
+  /** All or nothing. `work` runs again if it loses a deadlock. */
+  write<T>(labId: string, work: (tx: Tx) => Promise<T>): Promise<T>;
+  findLabId(orgCode: string): Promise<string | null>;
+  close(): Promise<void>;
+}
+
+const DEADLOCK = '40P01';
+const DEADLOCK_RETRIES = 3;
+
+// Shared, because it caches each column's SQL name.
+const dialect = new PgDialect({ casing: 'snake_case' });
+
+/** Runs `work` between `begin` and a commit or a rollback. */
+export async function transact<T>(
+  connection: Connection,
+  begin: string,
+  work: (tx: Tx) => Promise<T>,
+): Promise<T> {
+  let open = true;
+  const tx = drizzle(
+    async (text, params, method) => {
+      // A straggler from a failed Promise.all must not run in the next caller's transaction.
+      if (!open) throw new Error('The transaction has ended');
+      return { rows: await connection.query(text, params, method === 'all' ? 'array' : 'object') };
+    },
+    {},
+    () => dialect,
+  );
+  let value: T;
+  try {
+    await connection.exec(begin);
+    value = await work(tx);
+  } catch (error) {
+    open = false;
+    await connection.exec('rollback');
+    // Drizzle's wrapper quotes the query's parameters, which hold patients' data.
+    throw error instanceof DrizzleQueryError ? error.cause : error;
+  }
+  open = false;
+  await connection.exec('commit');
+  return value;
+}
+
+export function createDatabase(driver: Driver): Database {
+  const inLab = <T>(mode: string, labId: string, work: (tx: Tx) => Promise<T>): Promise<T> => {
+    if (!validate(labId)) throw new Error('A lab id must be a UUID');
+    // A table's owner and superusers bypass row security, so always step down to the app's role.
+    const begin = `begin ${mode}; set local role pathlab_app; set local pathlab.lab = '${labId}'`;
+    return driver.withConnection((connection) => transact(connection, begin, work));
+  };
+
+  const read: Database['read'] = (labId, work) =>
+    inLab('isolation level repeatable read, read only', labId, work);
+
+  return {
+    durable: driver.durable,
+    read,
+    async write(labId, work) {
+      for (let retries = 0; ; retries++) {
+        try {
+          return await inLab('isolation level read committed', labId, work);
+        } catch (error) {
+          if (sqlState(error) !== DEADLOCK || retries === DEADLOCK_RETRIES) throw error;
+        }
+      }
+    },
+    async findLabId(orgCode) {
+      const [row] = await read(NIL, (tx) =>
+        tx.execute<{ id: string | null }>(sql`select lab_id_for_code(${orgCode}) as id`),
+      );
+      return row?.id ?? null;
+    },
+    close: () => driver.close(),
+  };
+}

@@ -1,0 +1,5 @@
+export * from './access';
+export * from './billing';
+export * from './catalog';
+export * from './labs';
+export * from './ledger';

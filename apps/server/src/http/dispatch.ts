@@ -1,0 +1,88 @@
+import { ApiError, endpoints, type Endpoint, type EndpointName } from '@pathlab/contract';
+import { authenticate, digest, labOfToken } from '../auth/sessions';
+import { auditLog } from '../db/schema';
+import { handlers } from '../handlers';
+import type { Services } from '../services';
+import { Context, RecordedRefusal } from './context';
+import type { FileReply } from './handler';
+import { claimKey, keepReply } from './writeKeys';
+
+export interface CallInput {
+  params?: Record<string, string>;
+  query?: unknown;
+  body?: Record<string, unknown> & { confirm?: string[] };
+}
+
+export interface Call {
+  name: EndpointName;
+  token: string;
+  writeKey?: string;
+  /** Validates the input. Called only once the caller is known to be allowed here. */
+  readInput(): CallInput;
+}
+
+type Answer = string | FileReply;
+
+const runHandler = (name: EndpointName, context: unknown, input: CallInput): Promise<unknown> =>
+  (handlers[name] as (context: unknown, input: unknown) => Promise<unknown>)(context, input);
+
+/** Parsing drops any field that the contract does not name. */
+const toAnswer = ({ reply }: Endpoint, value: unknown): Answer =>
+  reply === 'file' ? (value as FileReply) : JSON.stringify(reply.parse(value));
+
+/** A body that is safe to keep: no password, and a digest in place of an upload. */
+const keepable = (body: CallInput['body'] = {}): Record<string, unknown> =>
+  Object.fromEntries(
+    Object.entries(body)
+      .filter(([name]) => !/password/i.test(name))
+      .map(([name, value]) => [name, name === 'file' ? digest(JSON.stringify(value)) : value]),
+  );
+
+async function runWrite(ctx: Context, { name, writeKey }: Call, input: CallInput): Promise<Answer> {
+  const detail = keepable(input.body);
+  const fingerprint = digest(JSON.stringify([name, input.params, { ...detail, confirm: null }]));
+  const keyed = writeKey === undefined ? null : { key: writeKey, endpoint: name, fingerprint };
+  const earlier = keyed && (await claimKey(ctx, keyed));
+  if (earlier) return earlier;
+
+  const value = await runHandler(name, ctx, input);
+  ctx.requireAnswers(input.body?.confirm ?? []);
+  const answer = toAnswer(endpoints[name], value);
+  await Promise.all([
+    ctx.tx.insert(auditLog).values({
+      at: ctx.now,
+      userId: ctx.caller.user.id,
+      action: name,
+      recordId: Object.values(input.params ?? {})[0] ?? (value as { id?: string }).id,
+      detail,
+    }),
+    keyed && keepReply(ctx, keyed, answer as string),
+  ]);
+  return answer;
+}
+
+/** Runs one call in one transaction: authenticate, check the role, validate, handle. */
+export async function dispatch(services: Services, call: Call): Promise<Answer> {
+  const endpoint: Endpoint = endpoints[call.name];
+  if (endpoint.access === 'public') {
+    return toAnswer(endpoint, await runHandler(call.name, services, call.readInput()));
+  }
+  const reading = endpoint.method === 'GET';
+  const answer = await services.db[reading ? 'read' : 'write'](
+    labOfToken(call.token),
+    async (tx) => {
+      const now = services.clock().toISOString();
+      const caller = await authenticate(tx, call.token, now, endpoint.path.startsWith('/desktop/'));
+      const ctx = new Context(tx, caller, now);
+      ctx.requireAccess(endpoint.access);
+      const input = call.readInput();
+      if (reading) return toAnswer(endpoint, await runHandler(call.name, ctx, input));
+      return runWrite(ctx, call, input).catch((error: unknown) => {
+        if (error instanceof RecordedRefusal) return error.refusal;
+        throw error;
+      });
+    },
+  );
+  if (answer instanceof ApiError) throw answer;
+  return answer;
+}

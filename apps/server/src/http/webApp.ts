@@ -1,0 +1,20 @@
+import fastifyStatic from '@fastify/static';
+import { apiError } from '@pathlab/contract';
+import type { FastifyInstance } from 'fastify';
+import { existsSync } from 'node:fs';
+import { assetPath } from '../assets';
+
+/** Serves the web build under /app, where there is one, and answers every unknown path. */
+export async function registerWebApp(app: FastifyInstance): Promise<void> {
+  const root = assetPath('web');
+  const built = existsSync(root);
+  if (built) {
+    await app.register(fastifyStatic, { root, prefix: '/app/', preCompressed: true });
+    app.get('/', { schema: { hide: true } }, (_, reply) => reply.redirect('/app/'));
+  }
+  app.setNotFoundHandler((request, reply) => {
+    const appScreen = request.method === 'GET' && /^\/app(\/[^.?]*)?(\?|$)/.test(request.url);
+    if (built && appScreen) return reply.sendFile('index.html');
+    throw apiError('not_found', 'No such path.');
+  });
+}

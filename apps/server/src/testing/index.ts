@@ -1,0 +1,3 @@
+export { default as prepareTemplate } from './prepareTemplate';
+export { TEST_START } from './template';
+export { startTestServer, type TestServer, type TestUser } from './testServer';

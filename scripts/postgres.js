@@ -1,0 +1,68 @@
+// A throwaway PostgreSQL cluster on loopback, for tests and the benchmark.
+import { execFileSync } from 'node:child_process';
+import { chownSync, mkdtempSync, rmSync } from 'node:fs';
+import { createServer } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+const text = (program, args, options) =>
+  execFileSync(program, args, { encoding: 'utf8', stdio: 'pipe', ...options }).trim();
+
+/** @param {string} name @returns {string} */
+export const postgresProgram = (name) => join(text('pg_config', ['--bindir']), name);
+
+/** @returns {Promise<number>} */
+export async function freePort() {
+  const server = createServer();
+  await new Promise((resolve) => server.listen(0, '127.0.0.1', resolve));
+  const { port } = server.address();
+  await new Promise((resolve) => server.close(resolve));
+  return port;
+}
+
+/**
+ * `url` signs in as a user who may create databases and roles but is no superuser.
+ * @param {string[]} settings such as 'fsync=off'
+ * @returns {Promise<{url: string, restart(mode?: string): void, stop(): void}>}
+ */
+export async function startPostgres(settings = []) {
+  const folder = mkdtempSync(join(tmpdir(), 'pathlab-postgres-'));
+  const idOfPostgres = (flag) => Number(text('id', [flag, 'postgres']));
+  // PostgreSQL refuses to run as root.
+  const user = process.getuid?.() === 0 && { uid: idOfPostgres('-u'), gid: idOfPostgres('-g') };
+  if (user) chownSync(folder, user.uid, user.gid);
+  const run = (name, ...args) => text(postgresProgram(name), args, { cwd: folder, ...user });
+  const control = (...args) => run('pg_ctl', '-D', 'data', '-l', 'log', '-w', ...args);
+
+  const port = await freePort();
+  const options = [
+    `port=${port}`,
+    'listen_addresses=127.0.0.1',
+    `unix_socket_directories=${folder}`,
+  ]
+    .concat(settings)
+    .map((setting) => `-c ${setting}`);
+  run(
+    'initdb',
+    '-D',
+    'data',
+    '-U',
+    'postgres',
+    '-A',
+    'trust',
+    '-E',
+    'UTF8',
+    '--locale=C.UTF-8',
+    '-N',
+  );
+  control('-o', options.join(' '), 'start');
+  run('createuser', '-h', folder, '-p', `${port}`, '-U', 'postgres', '-d', '-r', 'pathlab');
+  return {
+    url: `postgres://pathlab@127.0.0.1:${port}/postgres`,
+    restart: (mode = 'fast') => void control('-m', mode, 'restart'),
+    stop() {
+      control('-m', 'immediate', 'stop');
+      rmSync(folder, { recursive: true });
+    },
+  };
+}
