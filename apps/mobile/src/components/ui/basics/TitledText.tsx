@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '@/theme';
+import { Note } from './Note';
 import { Text } from './Text';
 
 interface Props {
@@ -17,11 +18,7 @@ export function TitledText({ title, subtitle, color, children }: Props): ReactEl
       <Text variant="rowTitle" color={color}>
         {title}
       </Text>
-      {!!subtitle && (
-        <Text variant="note" color="secondary">
-          {subtitle}
-        </Text>
-      )}
+      <Note text={subtitle} />
       {children}
     </View>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { corner, space, tint, usePalette, type Tone } from '@/theme';
 import { Icon, type IconName } from '../basics/Icon';
+import { Note } from '../basics/Note';
 import { Text } from '../basics/Text';
 import { useAnnouncement } from '../basics/useAnnouncement';
 import { Button } from '../controls/Button';
@@ -34,11 +35,7 @@ export function Banner({
         <Icon name={icon} color={tone} />
         <View style={styles.words}>
           <Text weight="medium">{title}</Text>
-          {!!message && (
-            <Text variant="note" color="secondary">
-              {message}
-            </Text>
-          )}
+          <Note text={message} />
         </View>
       </View>
       {actions.map((action) => (

@@ -4,6 +4,7 @@ import { space } from '@/theme';
 import { Icon } from '../basics/Icon';
 import { Row } from '../basics/Stack';
 import { useSurfaces } from '../basics/surfaces';
+import { Note } from '../basics/Note';
 import { Text } from '../basics/Text';
 import { Touchable } from '../basics/Touchable';
 
@@ -47,11 +48,7 @@ export function ConflictBoxes({ chosen, onChoose, ...sides }: Props): ReactEleme
               )}
             </Row>
             {typeof value === 'string' ? <Text variant="money">{value}</Text> : value}
-            {!!caption && (
-              <Text variant="note" color="secondary">
-                {caption}
-              </Text>
-            )}
+            <Note text={caption} />
           </>
         );
         return onChoose ? (

@@ -4,6 +4,7 @@ import { CONTENT_WIDTH, space, type ColorName, type typeScale } from '@/theme';
 import { Icon, type IconName } from '../basics/Icon';
 import { Row } from '../basics/Stack';
 import { useSurfaces } from '../basics/surfaces';
+import { Note } from '../basics/Note';
 import { Text } from '../basics/Text';
 import { Touchable } from '../basics/Touchable';
 
@@ -55,11 +56,7 @@ function Figure(props: FigureProps & { hero: boolean }): ReactElement {
       >
         {value}
       </Text>
-      {!!caption && (
-        <Text variant="note" color="secondary">
-          {caption}
-        </Text>
-      )}
+      <Note text={caption} />
     </>
   );
   const shared = { style, testID, children: content };

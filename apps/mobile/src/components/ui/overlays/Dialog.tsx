@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corner, space, themedStyles } from '@/theme';
 import { Row } from '../basics/Stack';
 import { Text } from '../basics/Text';
 import { Button } from '../controls/Button';
+import { ClearModal } from './ClearModal';
 import { useIsSheetLeaving } from './layers';
 import { answer, useQuestions } from './questions';
 
@@ -19,14 +20,7 @@ export function Dialog(): ReactElement | null {
   const { title, message, confirmLabel, cancelLabel = 'Cancel', danger } = question;
   const decline = (): void => answer(question, false);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={decline}
-    >
+    <ClearModal aria-label={title} onRequestClose={decline}>
       <View style={[styles.scrim, { paddingVertical: space.xl + insets.top }]}>
         <View style={styles.dialog} onAccessibilityEscape={decline}>
           <ScrollView contentContainerStyle={styles.words}>
@@ -48,7 +42,7 @@ export function Dialog(): ReactElement | null {
           </Row>
         </View>
       </View>
-    </Modal>
+    </ClearModal>
   );
 }
 

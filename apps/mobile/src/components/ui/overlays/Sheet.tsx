@@ -1,11 +1,12 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { use, useEffect, useRef, useState, type ReactElement } from 'react';
-import { Modal, Platform, Pressable, View, useWindowDimensions } from 'react-native';
+import { Platform, Pressable, View, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corner, ease, space, themedStyles } from '@/theme';
+import { ClearModal } from './ClearModal';
 import { Layer } from './Layer';
 import { CoverContext, useIsTopLayer, useSheetLayer } from './layers';
 import { useQuestions } from './questions';
@@ -62,11 +63,7 @@ function OpenSheet({ id, visible, content }: OpenProps): ReactElement {
   };
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
+    <ClearModal
       aria-label={shown.title}
       aria-hidden={Platform.OS === 'web' && (!isTop || asking)}
       onRequestClose={requestClose}
@@ -112,7 +109,7 @@ function OpenSheet({ id, visible, content }: OpenProps): ReactElement {
           </View>
         </Layer>
       </GestureHandlerRootView>
-    </Modal>
+    </ClearModal>
   );
 }
 

@@ -8,6 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTH, TOUCH_TARGET, column, space, themedStyles, typeScale } from '@/theme';
+import { Note } from '../basics/Note';
 import { Text } from '../basics/Text';
 import { HeaderBar, type HeaderProps } from './HeaderBar';
 import { BAR_HEIGHT, titleTravel } from './titleTravel';
@@ -134,11 +135,7 @@ export function CompactHeader({
         >
           {title}
         </Text>
-        {!!subtitle && (
-          <Text variant="note" color="secondary">
-            {subtitle}
-          </Text>
-        )}
+        <Note text={subtitle} />
       </HeaderBar>
       {!!pinned && <View style={[column, styles.pinned]}>{pinned}</View>}
     </View>
