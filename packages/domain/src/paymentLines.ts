@@ -1,0 +1,145 @@
+import {
+  formatRupees,
+  paise,
+  plainRupees,
+  sumPaise,
+  type Paise,
+  type PaymentMode,
+} from './money';
+import { accept, refuse, type Outcome } from './outcome';
+
+/** Money in or out by one mode, as entered. The amount is positive either way. */
+export interface PaymentLine {
+  mode: PaymentMode;
+  amount: Paise;
+  ref?: string;
+  cardLast4?: string;
+}
+
+export type CheckedLine = Required<PaymentLine>;
+
+export const totalOf = (lines: readonly { amount: Paise }[]): Paise =>
+  sumPaise(lines.map(({ amount }) => amount));
+
+export const totalByMode = (
+  lines: readonly { amount: Paise; mode: PaymentMode | null }[],
+  mode: PaymentMode,
+): Paise => totalOf(lines.filter((line) => line.mode === mode));
+
+// Pasted references often carry invisible direction marks.
+const tidyReference = (typed = ''): string => typed.replace(/[\s\p{Cf}]/gu, '');
+
+function passesLuhn(digits: string): boolean {
+  const sum = [...digits].reverse().reduce((total, digit, place) => {
+    const value = Number(digit) * (place % 2 === 0 ? 1 : 2);
+    return total + (value > 9 ? value - 9 : value);
+  }, 0);
+  return sum % 10 === 0;
+}
+
+const holdsCardNumber = (ref: string): boolean =>
+  (ref.replace(/[-.]/g, '').match(/\d{13,}/g) ?? []).some(
+    (digits) => digits.length <= 19 && passesLuhn(digits),
+  );
+
+/** An RRN, the longest reference on a card slip. */
+const SLIP_REFERENCE_LENGTH = 12;
+
+/** False for what could be a card number, even half typed. It must stay out of drafts and logs. */
+export const mayKeepReference = ({ mode, ref }: Pick<PaymentLine, 'mode' | 'ref'>): boolean =>
+  mode !== 'card' || tidyReference(ref).length <= SLIP_REFERENCE_LENGTH;
+
+/** Advice about an unusual reference. It never stops a save. */
+export function referenceHint(line: Pick<PaymentLine, 'mode' | 'ref'>): string | null {
+  const ref = tidyReference(line.ref);
+  if (line.mode === 'upi' && ref !== '' && !/^\d{12}$/.test(ref)) {
+    return 'A UPI reference (UTR) is usually 12 digits.';
+  }
+  return mayKeepReference(line) ? null : 'An approval code or RRN has at most 12 characters.';
+}
+
+const MISSING_REFERENCE = {
+  upi: 'Enter the UPI reference (UTR).',
+  card: "Enter the approval code or RRN from the card machine's slip.",
+};
+
+/** A refusal's field is `amount`, `ref` or `cardLast4`. Cash keeps no reference. */
+export function checkPaymentLine({ mode, amount, ...typed }: PaymentLine): Outcome<CheckedLine> {
+  if (amount <= 0) return refuse('amount_not_positive', 'Enter an amount above ₹0.', 'amount');
+  if (mode === 'cash') return accept({ mode, amount, ref: '', cardLast4: '' });
+  const ref = tidyReference(typed.ref);
+  if (ref === '') return refuse('reference_required', MISSING_REFERENCE[mode], 'ref');
+  if (mode === 'upi') return accept({ mode, amount, ref, cardLast4: '' });
+  if (holdsCardNumber(ref)) {
+    const message = `This looks like a card number, which must never be stored. ${MISSING_REFERENCE.card}`;
+    return refuse('card_number_refused', message, 'ref');
+  }
+  const cardLast4 = tidyReference(typed.cardLast4);
+  return /^(?:\d{4})?$/.test(cardLast4)
+    ? accept({ mode, amount, ref, cardLast4 })
+    : refuse('card_last4_invalid', "Enter only the card's last four digits.", 'cardLast4');
+}
+
+/** All or none. A refusal's field is such as `payments.1.ref`, where `path` is `payments`. */
+export function checkPaymentLines(
+  lines: readonly PaymentLine[],
+  path: string,
+): Outcome<CheckedLine[]> {
+  const checked: CheckedLine[] = [];
+  for (const [index, line] of lines.entries()) {
+    const outcome = checkPaymentLine(line);
+    if (!outcome.ok) {
+      const { code, message, field } = outcome.refusal;
+      return refuse(code, message, `${path}.${index}.${field}`);
+    }
+    checked.push(outcome.value);
+  }
+  return accept(checked);
+}
+
+/** What to record and what to hand back when `tendered` is offered against `due`. */
+export function cashChange(due: Paise, tendered: Paise): { amount: Paise; change: Paise } {
+  const amount = paise(Math.min(due, tendered));
+  return { amount, change: paise(tendered - amount) };
+}
+
+/** The round sums above `due` that a payer is likely to hand over, smallest first. */
+export function likelyTenders(due: Paise): Paise[] {
+  const roundedUp = [50_00, 100_00, 200_00, 500_00].map((note) => Math.ceil(due / note) * note);
+  return [...new Set(roundedUp)]
+    .filter((sum) => sum > due)
+    .sort((a, b) => a - b)
+    .map(paise);
+}
+
+/** What a UPI QR holds. It names no patient or test. */
+export function upiLink(request: {
+  upiId: string;
+  payeeName: string;
+  amount: Paise;
+  billNumber?: string;
+}): string {
+  // Some UPI apps do not decode an escaped @ in the payee's address.
+  const payee = encodeURIComponent(request.upiId).replace('%40', '@');
+  const name = encodeURIComponent(request.payeeName);
+  const note = request.billNumber ? `&tn=${encodeURIComponent(request.billNumber)}` : '';
+  return `upi://pay?pa=${payee}&pn=${name}&am=${plainRupees(request.amount, 'always')}&cu=INR${note}`;
+}
+
+/** The Income-tax Act bars receiving this much in cash. */
+const CASH_LIMIT = paise(2_00_000_00);
+
+/** `taken` is the cash already received on this bill, and from its payer on the same day. */
+export function checkCashLimit(
+  lines: readonly PaymentLine[],
+  taken: { onBill: Paise; fromPayer: Paise },
+): Outcome<null> {
+  const cash = totalByMode(lines, 'cash');
+  if (cash === 0 || cash + Math.max(taken.onBill, taken.fromPayer) < CASH_LIMIT) {
+    return accept(null);
+  }
+  const where = cash + taken.onBill >= CASH_LIMIT ? 'on one bill' : 'from one payer in a day';
+  const message = `Income-tax law bars taking ${formatRupees(CASH_LIMIT)} or more in cash ${where}. Take UPI or a card.`;
+  const index = lines.findIndex(({ mode }) => mode === 'cash');
+  return refuse('cash_limit', message, `payments.${index}.amount`);
+}
