@@ -1,8 +1,16 @@
 import { authEndpoints } from './auth';
+import { billEndpoints } from './bills';
+import { patientEndpoints } from './patients';
+import { paymentEndpoints } from './payments';
+import { rateEndpoints } from './rates';
 
 /** The whole API. The server's routes, the client and OpenAPI are all made from this table. */
 export const endpoints = {
   ...authEndpoints,
+  ...billEndpoints,
+  ...patientEndpoints,
+  ...paymentEndpoints,
+  ...rateEndpoints,
 };
 
 export type Endpoints = typeof endpoints;

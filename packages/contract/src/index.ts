@@ -5,3 +5,7 @@ export * from './endpoints';
 export * from './errors';
 export * as fields from './fields';
 export { LIMITS } from './fields';
+export * from './bills';
+export * from './patients';
+export * from './payments';
+export * from './rates';

@@ -91,7 +91,8 @@ export const paymentEndpoints = {
   getCollections: {
     method: 'GET',
     path: '/collections',
-    summary: "A period's payments, refunds and corrections, newest first, totalled by user and mode",
+    summary:
+      "A period's payments, refunds and corrections, newest first, totalled by user and mode",
     access: ['viewBills'],
     query: z
       .object({

@@ -1,11 +1,4 @@
-import {
-  formatRupees,
-  paise,
-  plainRupees,
-  sumPaise,
-  type Paise,
-  type PaymentMode,
-} from './money';
+import { formatRupees, paise, plainRupees, sumPaise, type Paise, type PaymentMode } from './money';
 import { accept, refuse, type Outcome } from './outcome';
 
 /** Money in or out by one mode, as entered. The amount is positive either way. */
