@@ -3,14 +3,23 @@ import { build } from 'esbuild';
 import { execSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { cpSync, existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { join, resolve } from 'node:path';
+import { basename, join, resolve } from 'node:path';
 import { gzipSync } from 'node:zlib';
+import { ALL_FONT_FILES } from '../apps/server/src/pdf/fontFiles.js';
 
+const SERVER_ASSETS = ['migrations', 'stationery'];
 const WEB = resolve('dist/web');
 const WEB_STAMP = 'dist/web.sha256';
 const WEB_SOURCES = ['apps/mobile', 'packages/domain/src', 'packages/contract/src'];
 const NOT_WEB_SOURCE =
   /node_modules|\.expo|expo-env|\.test\.|mobile.(android|ios|dist|public.vendor)/;
+
+// The web build loads these when it first needs them, from our own server and never from a CDN.
+const WEB_VENDOR_FILES = [
+  'pdfjs-dist/legacy/build/pdf.min.mjs',
+  'pdfjs-dist/legacy/build/pdf.worker.min.mjs',
+  'zxing-wasm/dist/reader/zxing_reader.wasm',
+];
 
 const filesUnder = (folder) =>
   readdirSync(folder, { recursive: true, withFileTypes: true })
@@ -18,9 +27,14 @@ const filesUnder = (folder) =>
     .map((entry) => join(entry.parentPath, entry.name));
 
 async function buildServer() {
-  for (const old of ['dist/bin', 'dist/migrations']) rmSync(old, { recursive: true, force: true });
+  for (const old of ['bin', 'fonts', ...SERVER_ASSETS]) {
+    rmSync(`dist/${old}`, { recursive: true, force: true });
+  }
   await build({
-    entryPoints: { pathlab: 'apps/server/src/cli/main.ts' },
+    entryPoints: {
+      pathlab: 'apps/server/src/cli/main.ts',
+      pdfWorker: 'apps/server/src/pdf/worker.ts',
+    },
     outdir: 'dist/bin',
     bundle: true,
     splitting: true,
@@ -29,7 +43,20 @@ async function buildServer() {
     target: 'node20',
     external: Object.keys(JSON.parse(readFileSync('package.json', 'utf8')).dependencies),
   });
-  cpSync('apps/server/migrations', 'dist/migrations', { recursive: true });
+  for (const folder of SERVER_ASSETS) {
+    cpSync(`apps/server/${folder}`, `dist/${folder}`, { recursive: true });
+  }
+  for (const { folder, file } of ALL_FONT_FILES) {
+    for (const path of [file, `${folder}/LICENSE_FONT`]) {
+      cpSync(`node_modules/${path}`, `dist/fonts/${path}`);
+    }
+  }
+}
+
+function copyWebVendorFiles() {
+  for (const file of WEB_VENDOR_FILES) {
+    cpSync(`node_modules/${file}`, `apps/mobile/public/vendor/${basename(file)}`);
+  }
 }
 
 /** The slow step, so it is skipped while its sources are unchanged. */
@@ -55,4 +82,5 @@ function buildWeb() {
 }
 
 await buildServer();
+copyWebVendorFiles();
 if (!process.argv.includes('--server-only')) buildWeb();

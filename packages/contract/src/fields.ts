@@ -17,6 +17,8 @@ export const LIMITS = {
   failedSignIns: 10,
   signInPauseMinutes: 15,
   sessionDays: 14,
+  imageMegapixels: 40,
+  waitingPdfs: 100,
 } as const;
 
 export const id = z.guid('This is not a valid id.').toLowerCase();
