@@ -1,0 +1,2 @@
+/** A phone decodes barcodes natively, so there is nothing to load. */
+export async function prepareDecoder(): Promise<void> {}
