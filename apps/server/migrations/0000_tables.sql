@@ -249,6 +249,48 @@ CREATE TABLE "ledger_entries" (
 );
 --> statement-breakpoint
 ALTER TABLE "ledger_entries" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "mother_lab_prices" (
+	"lab_id" uuid DEFAULT current_setting('pathlab.lab')::uuid NOT NULL,
+	"supplier_id" uuid NOT NULL,
+	"test_id" uuid NOT NULL,
+	"price" bigint NOT NULL,
+	CONSTRAINT "mother_lab_prices_lab_id_supplier_id_test_id_pk" PRIMARY KEY("lab_id","supplier_id","test_id")
+);
+--> statement-breakpoint
+ALTER TABLE "mother_lab_prices" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "supplier_transactions" (
+	"lab_id" uuid DEFAULT current_setting('pathlab.lab')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"supplier_id" uuid NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"amount" bigint NOT NULL,
+	"mode" text,
+	"date" date NOT NULL,
+	"note" text NOT NULL,
+	"reverses_id" uuid,
+	"at" timestamp(3) with time zone NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "supplier_transactions_lab_id_id_pk" PRIMARY KEY("lab_id","id"),
+	CONSTRAINT "supplier_transactions_reversed_once" UNIQUE("lab_id","reverses_id")
+);
+--> statement-breakpoint
+ALTER TABLE "supplier_transactions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "suppliers" (
+	"lab_id" uuid DEFAULT current_setting('pathlab.lab')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"name" text NOT NULL,
+	"opening_balance" bigint NOT NULL,
+	"opening_branch_id" uuid NOT NULL,
+	"purchases" bigint NOT NULL,
+	"payments" bigint NOT NULL,
+	"outstanding" bigint NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	CONSTRAINT "suppliers_lab_id_id_pk" PRIMARY KEY("lab_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "suppliers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_fk" FOREIGN KEY ("lab_id","user_id") REFERENCES "public"."users"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bills" ADD CONSTRAINT "bills_branch_fk" FOREIGN KEY ("lab_id","branch_id") REFERENCES "public"."branches"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bills" ADD CONSTRAINT "bills_patient_fk" FOREIGN KEY ("lab_id","patient_id") REFERENCES "public"."patients"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -267,12 +309,20 @@ ALTER TABLE "user_branches" ADD CONSTRAINT "user_branches_user_fk" FOREIGN KEY (
 ALTER TABLE "user_branches" ADD CONSTRAINT "user_branches_branch_fk" FOREIGN KEY ("lab_id","branch_id") REFERENCES "public"."branches"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_signature_fk" FOREIGN KEY ("lab_id","signature_file_id") REFERENCES "public"."files"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_branch_fk" FOREIGN KEY ("lab_id","branch_id") REFERENCES "public"."branches"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mother_lab_prices" ADD CONSTRAINT "mother_lab_prices_supplier_fk" FOREIGN KEY ("lab_id","supplier_id") REFERENCES "public"."suppliers"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mother_lab_prices" ADD CONSTRAINT "mother_lab_prices_test_fk" FOREIGN KEY ("lab_id","test_id") REFERENCES "public"."catalog_items"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "supplier_transactions" ADD CONSTRAINT "supplier_transactions_supplier_fk" FOREIGN KEY ("lab_id","supplier_id") REFERENCES "public"."suppliers"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "supplier_transactions" ADD CONSTRAINT "supplier_transactions_branch_fk" FOREIGN KEY ("lab_id","branch_id") REFERENCES "public"."branches"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "supplier_transactions" ADD CONSTRAINT "supplier_transactions_user_fk" FOREIGN KEY ("lab_id","user_id") REFERENCES "public"."users"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "suppliers" ADD CONSTRAINT "suppliers_opening_branch_fk" FOREIGN KEY ("lab_id","opening_branch_id") REFERENCES "public"."branches"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "audit_log_record" ON "audit_log" USING btree ("lab_id","record_id");--> statement-breakpoint
 CREATE INDEX "bills_by_day" ON "bills" USING btree ("lab_id","branch_id","day","id");--> statement-breakpoint
 CREATE INDEX "bills_by_patient" ON "bills" USING btree ("lab_id","patient_id","day");--> statement-breakpoint
 CREATE INDEX "payments_by_bill" ON "payments" USING btree ("lab_id","bill_id");--> statement-breakpoint
 CREATE INDEX "payments_by_day" ON "payments" USING btree ("lab_id","branch_id","day","mode","amount");--> statement-breakpoint
 CREATE INDEX "ledger_entries_by_account" ON "ledger_entries" USING btree ("lab_id","branch_id","account","day","serial");--> statement-breakpoint
+CREATE INDEX "supplier_transactions_by_date" ON "supplier_transactions" USING btree ("lab_id","supplier_id","date","id");--> statement-breakpoint
+CREATE INDEX "suppliers_by_name" ON "suppliers" USING btree ("lab_id","name","id");--> statement-breakpoint
 CREATE POLICY "own_lab" ON "audit_log" AS PERMISSIVE FOR ALL TO public USING ("audit_log"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
 CREATE POLICY "own_lab" ON "counters" AS PERMISSIVE FOR ALL TO public USING ("counters"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
 CREATE POLICY "own_lab" ON "sessions" AS PERMISSIVE FOR ALL TO public USING ("sessions"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
@@ -292,4 +342,7 @@ CREATE POLICY "own_lab" ON "labs" AS PERMISSIVE FOR ALL TO public USING ("labs".
 CREATE POLICY "own_lab" ON "user_branches" AS PERMISSIVE FOR ALL TO public USING ("user_branches"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
 CREATE POLICY "own_lab" ON "users" AS PERMISSIVE FOR ALL TO public USING ("users"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
 CREATE POLICY "own_lab" ON "account_days" AS PERMISSIVE FOR ALL TO public USING ("account_days"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
-CREATE POLICY "own_lab" ON "ledger_entries" AS PERMISSIVE FOR ALL TO public USING ("ledger_entries"."lab_id" = (select current_setting('pathlab.lab')::uuid));
+CREATE POLICY "own_lab" ON "ledger_entries" AS PERMISSIVE FOR ALL TO public USING ("ledger_entries"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
+CREATE POLICY "own_lab" ON "mother_lab_prices" AS PERMISSIVE FOR ALL TO public USING ("mother_lab_prices"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
+CREATE POLICY "own_lab" ON "supplier_transactions" AS PERMISSIVE FOR ALL TO public USING ("supplier_transactions"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
+CREATE POLICY "own_lab" ON "suppliers" AS PERMISSIVE FOR ALL TO public USING ("suppliers"."lab_id" = (select current_setting('pathlab.lab')::uuid));

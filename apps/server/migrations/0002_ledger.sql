@@ -13,3 +13,8 @@ END $$;
 
 CREATE TRIGGER keep_account_days AFTER INSERT ON ledger_entries
 REFERENCING NEW TABLE AS posted EXECUTE FUNCTION add_to_account_days();
+
+CREATE TRIGGER append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON supplier_transactions
+EXECUTE FUNCTION refuse_rewrite();
+
+GRANT DELETE ON mother_lab_prices TO pathlab_app;

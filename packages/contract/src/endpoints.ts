@@ -3,6 +3,9 @@ import { billEndpoints } from './bills';
 import { patientEndpoints } from './patients';
 import { paymentEndpoints } from './payments';
 import { rateEndpoints } from './rates';
+import { booksEndpoints } from './books';
+import { dashboardEndpoints } from './dashboard';
+import { supplierEndpoints } from './suppliers';
 
 /** The whole API. The server's routes, the client and OpenAPI are all made from this table. */
 export const endpoints = {
@@ -11,6 +14,9 @@ export const endpoints = {
   ...patientEndpoints,
   ...paymentEndpoints,
   ...rateEndpoints,
+  ...dashboardEndpoints,
+  ...supplierEndpoints,
+  ...booksEndpoints,
 };
 
 export type Endpoints = typeof endpoints;

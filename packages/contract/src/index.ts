@@ -9,3 +9,6 @@ export * from './bills';
 export * from './patients';
 export * from './payments';
 export * from './rates';
+export * from './books';
+export * from './dashboard';
+export * from './suppliers';

@@ -1,6 +1,7 @@
 export * from './age';
 export * from './basket';
 export * from './billTotals';
+export * from './books';
 export * from './catalog';
 export * from './labDay';
 export * from './ledger';
@@ -11,3 +12,4 @@ export * from './paymentLines';
 export * from './payments';
 export * from './permissions';
 export * from './reportStage';
+export * from './suppliers';

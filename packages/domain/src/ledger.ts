@@ -1,5 +1,6 @@
-import type { Day } from './labDay';
+import { financialYear, type Day } from './labDay';
 import type { Paise, PaymentMode } from './money';
+import { accept, refuse, type Outcome } from './outcome';
 
 export const FIXED_ACCOUNTS = [
   'cash',
@@ -39,4 +40,18 @@ export interface Voucher {
   credit: Account;
   amount: Paise;
   narration: string;
+}
+
+/** "V/26-27/000123": per branch and April to March year. */
+export const voucherNumber = (day: Day, serial: number): string =>
+  `V/${financialYear(day)}/${String(serial).padStart(6, '0')}`;
+
+/** What holds for every amount that is entered in the books by hand. */
+export function checkEntry<Entry extends { amount: Paise; date: Day }>(
+  entry: Entry,
+  today: Day,
+): Outcome<Entry> {
+  if (entry.amount <= 0) return refuse('amount_zero', 'Enter an amount above zero.', 'amount');
+  if (entry.date > today) return refuse('date_future', 'The date cannot be in the future.', 'date');
+  return accept(entry);
 }

@@ -1,4 +1,4 @@
-import { financialYear, paise, type Voucher } from '@pathlab/domain';
+import { financialYear, paise, voucherNumber, type Voucher } from '@pathlab/domain';
 import { takeNumbers } from '../db/queries';
 import { ledgerEntries } from '../db/schema';
 import type { Context } from '../http/context';
@@ -6,14 +6,15 @@ import type { Context } from '../http/context';
 const NONE = paise(0);
 
 /**
- * Posts vouchers to a branch's books, skipping those of no amount. It holds the branch's voucher
- * counter until the commit, so call it once, after taking every other lock.
+ * Posts vouchers to a branch's books, skipping those of no amount, and gives their numbers. It holds
+ * the branch's voucher counter until the commit, so call it once, after taking every other lock.
  */
 export async function postVouchers(
   ctx: Context,
   source: { branchId: string; billId?: string },
   vouchers: readonly Voucher[],
-): Promise<void> {
+): Promise<string[]> {
+  const numbers: string[] = [];
   const moving = vouchers.filter(({ amount }) => amount !== 0);
   for (const year of new Set(moving.map(({ day }) => financialYear(day)).sort())) {
     const ofYear = moving.filter(({ day }) => financialYear(day) === year);
@@ -29,5 +30,7 @@ export async function postVouchers(
       ];
     });
     await ctx.tx.insert(ledgerEntries).values(entries);
+    numbers.push(...ofYear.map(({ day }, index) => voucherNumber(day, first + index)));
   }
+  return numbers;
 }

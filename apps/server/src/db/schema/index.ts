@@ -3,3 +3,4 @@ export * from './billing';
 export * from './catalog';
 export * from './labs';
 export * from './ledger';
+export * from './suppliers';
