@@ -24,10 +24,31 @@ const FOLLOWS_NEIGHBOUR = /[\p{Script=Inherited}\u0964\u0965]/u;
 const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\p{Cc}]/u;
 const PLAIN_ASCII = /^[ -~]*$/;
 
+const REMEMBERED_WORDS = 2000;
+const LONGEST_REMEMBERED_WORD = 30;
+
 const opened = new Map<string, Font>();
+const shaped = new Map<string, ReturnType<Font['layout']>>();
+
+/**
+ * Shaping is half of a report's cost, and reports repeat each other's words. PDFKit rescales what
+ * it is given in place, which changes nothing only because Noto has 1,000 units to the em.
+ */
+function rememberShapes(font: Font, fontKey: string): Font {
+  const shape = font.layout.bind(font);
+  font.layout = (word: string) => {
+    if (word.length > LONGEST_REMEMBERED_WORD) return shape(word);
+    const key = `${fontKey} ${word}`;
+    const run = shaped.get(key) ?? shape(word);
+    if (shaped.size >= REMEMBERED_WORDS) shaped.clear();
+    shaped.set(key, run);
+    return run;
+  };
+  return font;
+}
 
 /** Parsing a font costs more than drawing a report, so each is opened once, when first needed. */
-export function fontOf(family: string, bold: boolean): Font {
+function fontOf(family: string, bold: boolean): Font {
   const key = `${family}${bold}`;
   let font = opened.get(key);
   if (!font) {
@@ -35,7 +56,7 @@ export function fontOf(family: string, bold: boolean): Font {
     const path = runsFromSource
       ? createRequire(import.meta.url).resolve(file)
       : assetPath(`fonts/${file}`);
-    font = create(readFileSync(path)) as Font;
+    font = rememberShapes(create(readFileSync(path)) as Font, key);
     opened.set(key, font);
   }
   return font;

@@ -47,7 +47,10 @@ function resultRow(doc: Doc, result: ResultRow): Strip[] {
   }
   return [
     ...kept(...row(doc, [name, ...beside], 2.2)),
-    ...ruledRow(doc, [[value, PARAGRAPH, plainStyle]]),
+    ...carrying(
+      row(doc, [[`${result.name} (continued)`, INSET, STYLES.soft]], 2.2),
+      ruledRow(doc, [[value, PARAGRAPH, plainStyle]]),
+    ),
   ];
 }
 
