@@ -249,6 +249,79 @@ CREATE TABLE "ledger_entries" (
 );
 --> statement-breakpoint
 ALTER TABLE "ledger_entries" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "result_history" (
+	"lab_id" uuid DEFAULT current_setting('pathlab.lab')::uuid NOT NULL,
+	"sample_id" uuid NOT NULL,
+	"parameter_id" uuid NOT NULL,
+	"value" text NOT NULL,
+	"reason" text NOT NULL,
+	"flag" text NOT NULL,
+	"entered_by" uuid NOT NULL,
+	"entered_at" timestamp(3) with time zone NOT NULL,
+	"verified_by" uuid,
+	"verified_at" timestamp(3) with time zone,
+	"id" uuid NOT NULL,
+	"change" text NOT NULL,
+	"change_reason" text NOT NULL,
+	"changed_by" uuid NOT NULL,
+	"changed_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "result_history_lab_id_sample_id_parameter_id_id_pk" PRIMARY KEY("lab_id","sample_id","parameter_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "result_history" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "results" (
+	"lab_id" uuid DEFAULT current_setting('pathlab.lab')::uuid NOT NULL,
+	"sample_id" uuid NOT NULL,
+	"parameter_id" uuid NOT NULL,
+	"value" text NOT NULL,
+	"reason" text NOT NULL,
+	"flag" text NOT NULL,
+	"entered_by" uuid NOT NULL,
+	"entered_at" timestamp(3) with time zone NOT NULL,
+	"verified_by" uuid,
+	"verified_at" timestamp(3) with time zone,
+	"marked_abnormal" boolean NOT NULL,
+	"frozen" jsonb,
+	CONSTRAINT "results_lab_id_sample_id_parameter_id_pk" PRIMARY KEY("lab_id","sample_id","parameter_id")
+);
+--> statement-breakpoint
+ALTER TABLE "results" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "sample_tests" (
+	"lab_id" uuid DEFAULT current_setting('pathlab.lab')::uuid NOT NULL,
+	"sample_id" uuid NOT NULL,
+	"test_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"name" text NOT NULL,
+	"department" text NOT NULL,
+	"method" text NOT NULL,
+	"parameter_ids" uuid[] NOT NULL,
+	"comment" text DEFAULT '' NOT NULL,
+	"amended_at" timestamp(3) with time zone,
+	CONSTRAINT "sample_tests_lab_id_sample_id_test_id_pk" PRIMARY KEY("lab_id","sample_id","test_id")
+);
+--> statement-breakpoint
+ALTER TABLE "sample_tests" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "samples" (
+	"lab_id" uuid DEFAULT current_setting('pathlab.lab')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"bill_id" uuid NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"barcode" text NOT NULL,
+	"label" text,
+	"specimen" text NOT NULL,
+	"timing" text NOT NULL,
+	"collected_at" timestamp(3) with time zone NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"voided_at" timestamp(3) with time zone,
+	"total" integer NOT NULL,
+	"filled" integer DEFAULT 0 NOT NULL,
+	"verified" integer DEFAULT 0 NOT NULL,
+	"priority" smallint DEFAULT 1 NOT NULL,
+	CONSTRAINT "samples_lab_id_id_pk" PRIMARY KEY("lab_id","id"),
+	CONSTRAINT "samples_barcode" UNIQUE("lab_id","barcode")
+);
+--> statement-breakpoint
+ALTER TABLE "samples" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "mother_lab_prices" (
 	"lab_id" uuid DEFAULT current_setting('pathlab.lab')::uuid NOT NULL,
 	"supplier_id" uuid NOT NULL,
@@ -291,6 +364,30 @@ CREATE TABLE "suppliers" (
 );
 --> statement-breakpoint
 ALTER TABLE "suppliers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "parameters" (
+	"lab_id" uuid DEFAULT current_setting('pathlab.lab')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"test_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"definition" jsonb NOT NULL,
+	CONSTRAINT "parameters_lab_id_id_pk" PRIMARY KEY("lab_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "parameters" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "tests" (
+	"lab_id" uuid DEFAULT current_setting('pathlab.lab')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"department" text NOT NULL,
+	"specimen" text NOT NULL,
+	"timing" text NOT NULL,
+	"method" text NOT NULL,
+	"fill_normal" boolean NOT NULL,
+	"needs_review" boolean NOT NULL,
+	CONSTRAINT "tests_lab_id_id_pk" PRIMARY KEY("lab_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "tests" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_fk" FOREIGN KEY ("lab_id","user_id") REFERENCES "public"."users"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bills" ADD CONSTRAINT "bills_branch_fk" FOREIGN KEY ("lab_id","branch_id") REFERENCES "public"."branches"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bills" ADD CONSTRAINT "bills_patient_fk" FOREIGN KEY ("lab_id","patient_id") REFERENCES "public"."patients"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -309,20 +406,32 @@ ALTER TABLE "user_branches" ADD CONSTRAINT "user_branches_user_fk" FOREIGN KEY (
 ALTER TABLE "user_branches" ADD CONSTRAINT "user_branches_branch_fk" FOREIGN KEY ("lab_id","branch_id") REFERENCES "public"."branches"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_signature_fk" FOREIGN KEY ("lab_id","signature_file_id") REFERENCES "public"."files"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_branch_fk" FOREIGN KEY ("lab_id","branch_id") REFERENCES "public"."branches"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "result_history" ADD CONSTRAINT "result_history_sample_fk" FOREIGN KEY ("lab_id","sample_id") REFERENCES "public"."samples"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "results" ADD CONSTRAINT "results_sample_fk" FOREIGN KEY ("lab_id","sample_id") REFERENCES "public"."samples"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sample_tests" ADD CONSTRAINT "sample_tests_sample_fk" FOREIGN KEY ("lab_id","sample_id") REFERENCES "public"."samples"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sample_tests" ADD CONSTRAINT "sample_tests_test_fk" FOREIGN KEY ("lab_id","test_id") REFERENCES "public"."tests"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "samples" ADD CONSTRAINT "samples_bill_fk" FOREIGN KEY ("lab_id","bill_id") REFERENCES "public"."bills"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mother_lab_prices" ADD CONSTRAINT "mother_lab_prices_supplier_fk" FOREIGN KEY ("lab_id","supplier_id") REFERENCES "public"."suppliers"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mother_lab_prices" ADD CONSTRAINT "mother_lab_prices_test_fk" FOREIGN KEY ("lab_id","test_id") REFERENCES "public"."catalog_items"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "supplier_transactions" ADD CONSTRAINT "supplier_transactions_supplier_fk" FOREIGN KEY ("lab_id","supplier_id") REFERENCES "public"."suppliers"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "supplier_transactions" ADD CONSTRAINT "supplier_transactions_branch_fk" FOREIGN KEY ("lab_id","branch_id") REFERENCES "public"."branches"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "supplier_transactions" ADD CONSTRAINT "supplier_transactions_user_fk" FOREIGN KEY ("lab_id","user_id") REFERENCES "public"."users"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "suppliers" ADD CONSTRAINT "suppliers_opening_branch_fk" FOREIGN KEY ("lab_id","opening_branch_id") REFERENCES "public"."branches"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "parameters" ADD CONSTRAINT "parameters_test_fk" FOREIGN KEY ("lab_id","test_id") REFERENCES "public"."tests"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tests" ADD CONSTRAINT "tests_item_fk" FOREIGN KEY ("lab_id","id") REFERENCES "public"."catalog_items"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "audit_log_record" ON "audit_log" USING btree ("lab_id","record_id");--> statement-breakpoint
 CREATE INDEX "bills_by_day" ON "bills" USING btree ("lab_id","branch_id","day","id");--> statement-breakpoint
 CREATE INDEX "bills_by_patient" ON "bills" USING btree ("lab_id","patient_id","day");--> statement-breakpoint
 CREATE INDEX "payments_by_bill" ON "payments" USING btree ("lab_id","bill_id");--> statement-breakpoint
 CREATE INDEX "payments_by_day" ON "payments" USING btree ("lab_id","branch_id","day","mode","amount");--> statement-breakpoint
 CREATE INDEX "ledger_entries_by_account" ON "ledger_entries" USING btree ("lab_id","branch_id","account","day","serial");--> statement-breakpoint
+CREATE UNIQUE INDEX "samples_label" ON "samples" USING btree ("lab_id","label") WHERE label is not null;--> statement-breakpoint
+CREATE INDEX "samples_by_bill" ON "samples" USING btree ("lab_id","bill_id");--> statement-breakpoint
+CREATE INDEX "samples_to_enter" ON "samples" USING btree ("lab_id","branch_id","priority","collected_at","id") WHERE filled < total;--> statement-breakpoint
+CREATE INDEX "samples_to_verify" ON "samples" USING btree ("lab_id","branch_id","priority","collected_at","id") WHERE verified < filled;--> statement-breakpoint
 CREATE INDEX "supplier_transactions_by_date" ON "supplier_transactions" USING btree ("lab_id","supplier_id","date","id");--> statement-breakpoint
 CREATE INDEX "suppliers_by_name" ON "suppliers" USING btree ("lab_id","name","id");--> statement-breakpoint
+CREATE INDEX "parameters_by_test" ON "parameters" USING btree ("lab_id","test_id");--> statement-breakpoint
 CREATE POLICY "own_lab" ON "audit_log" AS PERMISSIVE FOR ALL TO public USING ("audit_log"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
 CREATE POLICY "own_lab" ON "counters" AS PERMISSIVE FOR ALL TO public USING ("counters"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
 CREATE POLICY "own_lab" ON "sessions" AS PERMISSIVE FOR ALL TO public USING ("sessions"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
@@ -343,6 +452,12 @@ CREATE POLICY "own_lab" ON "user_branches" AS PERMISSIVE FOR ALL TO public USING
 CREATE POLICY "own_lab" ON "users" AS PERMISSIVE FOR ALL TO public USING ("users"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
 CREATE POLICY "own_lab" ON "account_days" AS PERMISSIVE FOR ALL TO public USING ("account_days"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
 CREATE POLICY "own_lab" ON "ledger_entries" AS PERMISSIVE FOR ALL TO public USING ("ledger_entries"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
+CREATE POLICY "own_lab" ON "result_history" AS PERMISSIVE FOR ALL TO public USING ("result_history"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
+CREATE POLICY "own_lab" ON "results" AS PERMISSIVE FOR ALL TO public USING ("results"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
+CREATE POLICY "own_lab" ON "sample_tests" AS PERMISSIVE FOR ALL TO public USING ("sample_tests"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
+CREATE POLICY "own_lab" ON "samples" AS PERMISSIVE FOR ALL TO public USING ("samples"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
 CREATE POLICY "own_lab" ON "mother_lab_prices" AS PERMISSIVE FOR ALL TO public USING ("mother_lab_prices"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
 CREATE POLICY "own_lab" ON "supplier_transactions" AS PERMISSIVE FOR ALL TO public USING ("supplier_transactions"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
-CREATE POLICY "own_lab" ON "suppliers" AS PERMISSIVE FOR ALL TO public USING ("suppliers"."lab_id" = (select current_setting('pathlab.lab')::uuid));
+CREATE POLICY "own_lab" ON "suppliers" AS PERMISSIVE FOR ALL TO public USING ("suppliers"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
+CREATE POLICY "own_lab" ON "parameters" AS PERMISSIVE FOR ALL TO public USING ("parameters"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
+CREATE POLICY "own_lab" ON "tests" AS PERMISSIVE FOR ALL TO public USING ("tests"."lab_id" = (select current_setting('pathlab.lab')::uuid));

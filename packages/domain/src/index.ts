@@ -12,4 +12,5 @@ export * from './paymentLines';
 export * from './payments';
 export * from './permissions';
 export * from './reportStage';
+export * from './results';
 export * from './suppliers';
