@@ -388,6 +388,20 @@ CREATE TABLE "tests" (
 );
 --> statement-breakpoint
 ALTER TABLE "tests" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "report_events" (
+	"lab_id" uuid DEFAULT current_setting('pathlab.lab')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"bill_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"letterhead" boolean NOT NULL,
+	"interim" boolean NOT NULL,
+	"revision" integer NOT NULL,
+	"at" timestamp(3) with time zone NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "report_events_lab_id_id_pk" PRIMARY KEY("lab_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "report_events" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_fk" FOREIGN KEY ("lab_id","user_id") REFERENCES "public"."users"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bills" ADD CONSTRAINT "bills_branch_fk" FOREIGN KEY ("lab_id","branch_id") REFERENCES "public"."branches"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bills" ADD CONSTRAINT "bills_patient_fk" FOREIGN KEY ("lab_id","patient_id") REFERENCES "public"."patients"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -419,6 +433,8 @@ ALTER TABLE "supplier_transactions" ADD CONSTRAINT "supplier_transactions_user_f
 ALTER TABLE "suppliers" ADD CONSTRAINT "suppliers_opening_branch_fk" FOREIGN KEY ("lab_id","opening_branch_id") REFERENCES "public"."branches"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "parameters" ADD CONSTRAINT "parameters_test_fk" FOREIGN KEY ("lab_id","test_id") REFERENCES "public"."tests"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tests" ADD CONSTRAINT "tests_item_fk" FOREIGN KEY ("lab_id","id") REFERENCES "public"."catalog_items"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_events" ADD CONSTRAINT "report_events_bill_fk" FOREIGN KEY ("lab_id","bill_id") REFERENCES "public"."bills"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_events" ADD CONSTRAINT "report_events_user_fk" FOREIGN KEY ("lab_id","user_id") REFERENCES "public"."users"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "audit_log_record" ON "audit_log" USING btree ("lab_id","record_id");--> statement-breakpoint
 CREATE INDEX "bills_by_day" ON "bills" USING btree ("lab_id","branch_id","day","id");--> statement-breakpoint
 CREATE INDEX "bills_by_patient" ON "bills" USING btree ("lab_id","patient_id","day");--> statement-breakpoint
@@ -432,6 +448,7 @@ CREATE INDEX "samples_to_verify" ON "samples" USING btree ("lab_id","branch_id",
 CREATE INDEX "supplier_transactions_by_date" ON "supplier_transactions" USING btree ("lab_id","supplier_id","date","id");--> statement-breakpoint
 CREATE INDEX "suppliers_by_name" ON "suppliers" USING btree ("lab_id","name","id");--> statement-breakpoint
 CREATE INDEX "parameters_by_test" ON "parameters" USING btree ("lab_id","test_id");--> statement-breakpoint
+CREATE INDEX "report_events_by_bill" ON "report_events" USING btree ("lab_id","bill_id","id");--> statement-breakpoint
 CREATE POLICY "own_lab" ON "audit_log" AS PERMISSIVE FOR ALL TO public USING ("audit_log"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
 CREATE POLICY "own_lab" ON "counters" AS PERMISSIVE FOR ALL TO public USING ("counters"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
 CREATE POLICY "own_lab" ON "sessions" AS PERMISSIVE FOR ALL TO public USING ("sessions"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
@@ -460,4 +477,5 @@ CREATE POLICY "own_lab" ON "mother_lab_prices" AS PERMISSIVE FOR ALL TO public U
 CREATE POLICY "own_lab" ON "supplier_transactions" AS PERMISSIVE FOR ALL TO public USING ("supplier_transactions"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
 CREATE POLICY "own_lab" ON "suppliers" AS PERMISSIVE FOR ALL TO public USING ("suppliers"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
 CREATE POLICY "own_lab" ON "parameters" AS PERMISSIVE FOR ALL TO public USING ("parameters"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
-CREATE POLICY "own_lab" ON "tests" AS PERMISSIVE FOR ALL TO public USING ("tests"."lab_id" = (select current_setting('pathlab.lab')::uuid));
+CREATE POLICY "own_lab" ON "tests" AS PERMISSIVE FOR ALL TO public USING ("tests"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
+CREATE POLICY "own_lab" ON "report_events" AS PERMISSIVE FOR ALL TO public USING ("report_events"."lab_id" = (select current_setting('pathlab.lab')::uuid));

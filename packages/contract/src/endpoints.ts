@@ -5,6 +5,7 @@ import { paymentEndpoints } from './payments';
 import { rateEndpoints } from './rates';
 import { booksEndpoints } from './books';
 import { dashboardEndpoints } from './dashboard';
+import { reportEndpoints } from './reports';
 import { supplierEndpoints } from './suppliers';
 
 /** The whole API. The server's routes, the client and OpenAPI are all made from this table. */
@@ -15,6 +16,7 @@ export const endpoints = {
   ...paymentEndpoints,
   ...rateEndpoints,
   ...dashboardEndpoints,
+  ...reportEndpoints,
   ...supplierEndpoints,
   ...booksEndpoints,
 };

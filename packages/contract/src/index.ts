@@ -12,3 +12,4 @@ export * from './rates';
 export * from './books';
 export * from './dashboard';
 export * from './suppliers';
+export * from './reports';

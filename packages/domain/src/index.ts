@@ -14,3 +14,4 @@ export * from './permissions';
 export * from './reportStage';
 export * from './results';
 export * from './suppliers';
+export * from './reportSharing';

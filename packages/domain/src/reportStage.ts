@@ -28,3 +28,18 @@ export function reportStanding(progress: ReportProgress): ReportStanding {
     sendAgain: !shared && progress.sentRevision !== null,
   };
 }
+
+export const REPORT_STAGE_LABELS: Record<ReportStage, string> = {
+  pending: 'Pending',
+  partial: 'Partial',
+  complete: 'Complete',
+  verified: 'Verified',
+  shared: 'Shared',
+};
+
+/** The words on a report's badge: "Verified", "Shared · interim" or "Partial · Send again". */
+export function describeStanding({ stage, interim, sendAgain }: ReportStanding): string {
+  const label = REPORT_STAGE_LABELS[stage];
+  if (interim) return `${label} · interim`;
+  return sendAgain ? `${label} · Send again` : label;
+}

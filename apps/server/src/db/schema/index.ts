@@ -6,3 +6,4 @@ export * from './ledger';
 export * from './results';
 export * from './suppliers';
 export * from './tests';
+export * from './reports';

@@ -1,0 +1,145 @@
+import { REPORT_EVENT_KINDS, REPORT_STAGES } from '@pathlab/domain';
+import { z } from 'zod';
+import { branchPeriod } from './dashboard';
+import type { EndpointTable } from './endpoint';
+import {
+  day,
+  forwardRange,
+  id,
+  idParams,
+  instant,
+  page,
+  pageQuery,
+  queryFlag,
+  searchText,
+  version,
+  writeBody,
+} from './fields';
+import { patient } from './patients';
+
+/** On a report PDF: the revision that these bytes show. A preview has none. */
+export const REVISION_HEADER = 'report-revision';
+
+export const reportProgress = z.object({
+  stage: z.enum(REPORT_STAGES),
+  /** What went out was only part of the report. */
+  interim: z.boolean(),
+  /** The report has changed since it went out. */
+  sendAgain: z.boolean(),
+});
+
+const billOfReport = {
+  billId: id,
+  billNumber: z.string(),
+  day,
+  patient: patient.pick({ name: true, birthDate: true, sex: true }),
+};
+
+const listedBill = z.object({ ...billOfReport, itemNames: z.array(z.string()) });
+const listedReport = listedBill.extend(reportProgress.shape);
+/** Without its progress for a role that may not see reports. */
+const pendingReport = listedBill.extend(reportProgress.partial().shape);
+export type ListedReport = z.output<typeof pendingReport>;
+
+const reportEvent = z.object({
+  id,
+  billId: id,
+  kind: z.enum(REPORT_EVENT_KINDS),
+  letterhead: z.boolean(),
+  interim: z.boolean(),
+  revision: version,
+  at: instant,
+  userId: id,
+  userName: z.string(),
+});
+
+const report = reportProgress.extend({
+  ...billOfReport,
+  branchId: id,
+  cancelled: z.boolean(),
+  /** Rises whenever the PDF that can be shared would read differently. */
+  revision: version,
+  /** Counts of parameters. */
+  total: z.int(),
+  filled: z.int(),
+  verified: z.int(),
+  hasLetterhead: z.boolean(),
+  /** Newest first. */
+  events: z.array(reportEvent),
+});
+export type Report = z.output<typeof report>;
+
+const billParams = z.object({ billId: id });
+
+export const reportEndpoints = {
+  listReports: {
+    method: 'GET',
+    path: '/reports',
+    summary: "A branch's reports, newest bill first, without cancelled bills",
+    access: ['viewReports'],
+    query: z
+      .object({
+        branchId: id,
+        q: searchText,
+        stage: z.enum(REPORT_STAGES).optional(),
+        from: day.optional(),
+        to: day.optional(),
+        ...pageQuery,
+      })
+      .check(forwardRange),
+    reply: page(listedReport),
+  },
+  listPendingReports: {
+    method: 'GET',
+    path: '/dashboard/pending-reports',
+    summary: "A period's bills that are not wholly verified, newest first",
+    access: 'signedIn',
+    query: z.object({ ...branchPeriod, ...pageQuery }).check(forwardRange),
+    reply: page(pendingReport),
+  },
+  getReport: {
+    method: 'GET',
+    path: '/reports/:billId',
+    summary: "A report's stage, and each time that it was printed, shared or downloaded",
+    access: ['viewReports'],
+    params: billParams,
+    reply: report,
+  },
+  addReportEvent: {
+    method: 'POST',
+    path: '/reports/:billId/events',
+    summary: 'Record that a report is leaving the lab. Refused if `revision` is out of date',
+    access: ['shareReports'],
+    params: billParams,
+    body: writeBody({
+      kind: z.enum(REPORT_EVENT_KINDS),
+      letterhead: z.boolean(),
+      revision: version.optional(),
+    }),
+    reply: report,
+  },
+  getReportPdf: {
+    method: 'GET',
+    path: '/reports/:billId/pdf',
+    summary: `The verified report, its revision in the ${REVISION_HEADER} header; or a watermarked preview`,
+    access: ['shareReports', 'previewReports'],
+    params: billParams,
+    query: z.object({ letterhead: queryFlag, preview: queryFlag }),
+    reply: 'file',
+  },
+  getReceiptPdf: {
+    method: 'GET',
+    path: '/bills/:id/receipt.pdf',
+    summary: "A bill's receipt",
+    access: ['viewBills'],
+    params: idParams,
+    reply: 'file',
+  },
+  getLetterhead: {
+    method: 'GET',
+    path: '/lab/letterhead',
+    summary: "The lab's letterhead, a whole A4 page as JPEG",
+    access: 'signedIn',
+    reply: 'file',
+  },
+} as const satisfies EndpointTable;

@@ -1,0 +1,32 @@
+import { formatRupees, type Paise } from './money';
+import { accept, refuse, type Confirmation, type Outcome } from './outcome';
+
+export const REPORT_EVENT_KINDS = ['printed', 'shared', 'downloaded'] as const;
+export type ReportEventKind = (typeof REPORT_EVENT_KINDS)[number];
+
+/** Whether there is a report that may leave the lab. */
+export function checkShareable(report: { cancelled: boolean; verified: number }): Outcome<null> {
+  if (report.cancelled) {
+    return refuse('bill_cancelled', 'This bill was cancelled, so it has no report.');
+  }
+  return report.verified === 0
+    ? refuse('nothing_verified', 'A report can be shared once a pathologist has verified a result.')
+    : accept(null);
+}
+
+/** The amount is named only to a user who may see money. */
+export function questionsBeforeSharing(due: Paise, seesMoney: boolean): Confirmation[] {
+  if (due === 0) return [];
+  const owing = seesMoney
+    ? `${formatRupees(due)} is still due on this bill.`
+    : 'This bill is not fully paid.';
+  return [{ code: 'money_due', message: `${owing} Release the report anyway?` }];
+}
+
+/** "Report shared, letterhead" or "Interim report printed, plain paper". */
+export const describeReportEvent = (event: {
+  kind: ReportEventKind;
+  letterhead: boolean;
+  interim: boolean;
+}): string =>
+  `${event.interim ? 'Interim report' : 'Report'} ${event.kind}, ${event.letterhead ? 'letterhead' : 'plain paper'}`;
