@@ -1,0 +1,60 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { Banner, Button } from '@/components';
+import { useFormStatus, type FormHandle } from '@/services';
+
+/** Goes at the top of a form. */
+export function DraftNotice({ form }: { form: FormHandle }): ReactElement | null {
+  const { restored, frozen } = useFormStatus(form);
+  if (!restored) return null;
+  return (
+    <Banner
+      tone="blue"
+      icon="document-text-outline"
+      title="Unsaved input restored"
+      actions={frozen ? [] : [{ label: 'Discard', onPress: form.discard }]}
+    />
+  );
+}
+
+/** Goes just above Save, and says why a save has not gone through or cannot be made. */
+export function SaveNotice({ form }: { form: FormHandle }): ReactElement | null {
+  const { unsettled, notKept, online, conflict, problem, dirty } = useFormStatus(form);
+  if (unsettled) {
+    return (
+      <Banner
+        icon="help-circle-outline"
+        title="Not known whether this was saved"
+        message="Do not enter it again. It is checked once the server can be reached."
+        actions={[{ label: 'Check now', onPress: form.checkOutcome }]}
+      />
+    );
+  }
+  if (notKept) {
+    const message = 'Your input is not being kept. Free some space before you save or leave.';
+    return <Banner tone="red" title="This phone's storage is full" message={message} />;
+  }
+  if (!online) {
+    const message = dirty ? 'Your input is kept on this phone.' : undefined;
+    return (
+      <Banner icon="cloud-offline-outline" title="Saving needs a connection" message={message} />
+    );
+  }
+  if (conflict) {
+    return (
+      <Banner
+        icon="git-compare-outline"
+        title="Someone else changed this"
+        message="Nothing was saved, and your input is kept. Check the latest, then try again."
+      />
+    );
+  }
+  return problem ? <Banner tone="red" title="Not saved" message={problem.message} /> : null;
+}
+
+type SaveButtonProps = { form: FormHandle } & Omit<ComponentProps<typeof Button>, 'busy'>;
+
+/** Busy while saving, and disabled while offline or unsettled. */
+export function SaveButton({ form, disabled, ...button }: SaveButtonProps): ReactElement {
+  const { busy, canSave } = useFormStatus(form);
+  return <Button {...button} busy={busy} disabled={disabled || !canSave} />;
+}

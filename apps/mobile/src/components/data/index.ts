@@ -1,0 +1,4 @@
+// The primitives that know of reads, forms and the session.
+export { BranchPicker } from './BranchPicker';
+export { DraftNotice, SaveButton, SaveNotice } from './FormViews';
+export { Loaded, PagedScreen, ReadFallback, ReadNotice } from './ReadViews';

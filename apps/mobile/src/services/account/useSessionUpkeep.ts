@@ -1,0 +1,67 @@
+import { focusManager } from '@tanstack/react-query';
+import { addNetworkStateListener } from 'expo-network';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useConnection, useOnline } from '@/stores/connection';
+import { useLock } from '@/stores/lock';
+import { refreshToday, useSessionStore } from '@/stores/session';
+import { refreshProfile } from '../api';
+import { refreshReads } from '../reads/queryClient';
+import { checkLock } from './lock';
+import { keepSession } from './sessionLife';
+
+const CHECK_ONLINE_MS = 60_000;
+const CHECK_OFFLINE_MS = 5_000;
+
+function followAppState(): () => void {
+  const subscription = AppState.addEventListener('change', (state) => {
+    // The lock is decided before the veil lifts, so that no frame shows the screen beneath.
+    void checkLock();
+    useLock.setState({ veiled: state !== 'active' });
+    focusManager.setFocused(state === 'active');
+    if (state !== 'active') keepSession();
+  });
+  return () => subscription.remove();
+}
+
+function followNetwork(): () => void {
+  const subscription = addNetworkStateListener(({ isConnected }) => {
+    if (isConnected === false) useConnection.setState({ online: false });
+    else void refreshProfile();
+  });
+  const unsubscribe = useConnection.subscribe((now, before) => {
+    if (now.online && !before.online) void refreshReads();
+    if (before.online && !now.online) keepSession();
+  });
+  return () => {
+    subscription.remove();
+    unsubscribe();
+  };
+}
+
+/** Keeps the lock, the profile, the day and the connection's state up to date. */
+export function useSessionUpkeep(): void {
+  const signedIn = useSessionStore((state) => state.session !== null);
+  const inUse = useLock((lock) => signedIn && !lock.locked && !lock.veiled);
+  const online = useOnline();
+
+  useEffect(followAppState, []);
+  useEffect(followNetwork, []);
+
+  useEffect(() => {
+    if (!inUse) return;
+    refreshToday();
+    void refreshProfile();
+  }, [inUse]);
+
+  useEffect(() => {
+    if (!inUse) return;
+    const check = (): void => {
+      void checkLock();
+      refreshToday();
+      void refreshProfile().then(keepSession);
+    };
+    const timer = setInterval(check, online ? CHECK_ONLINE_MS : CHECK_OFFLINE_MS);
+    return () => clearInterval(timer);
+  }, [inUse, online]);
+}

@@ -1,0 +1,185 @@
+import type { ApiReply, ApiRequest, EndpointName } from '@pathlab/contract';
+import type { Refusal } from '@pathlab/domain';
+import { hashKey } from '@tanstack/react-query';
+import { useEffect, useLayoutEffect, useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { showToast } from '@/components';
+import { useConnection, useOnline } from '@/stores/connection';
+import { useDrafts, type FormState } from '@/stores/drafts';
+import { useSession } from '@/stores/session';
+import { draftId, formState, keepDraft, resetForm, updateForm } from './draftStorage';
+import { save, settle, showRefusals, type Saver, type WriteRequest } from './saving';
+
+interface ActionOptions<Name extends EndpointName> {
+  /** The write that this form makes. With `record`, it names the draft. */
+  endpoint: Name;
+  /** The record's id, or the branch's for something new. */
+  record: string;
+  /** What Sign out calls it in its warning: "New bill". */
+  title: string;
+  /** Also runs when a save of unknown outcome turns out to have gone through, even after a restart. */
+  onSaved?: (reply: ApiReply<Name>) => void;
+}
+
+interface FormOptions<Name extends EndpointName, Values> extends ActionOptions<Name> {
+  /** Plain JSON. The form follows it until the user changes something. */
+  initial: Values;
+  /** Takes out what must never be stored. */
+  redact?: (values: Values) => Values;
+}
+
+/** What any form offers, whatever it holds. */
+export interface FormHandle {
+  id: string;
+  /** Goes back to `initial`. */
+  discard: () => void;
+  /** Shows a rule's refusals as if the server had given them. An empty list clears them. */
+  refuse: (refusals: readonly Refusal[]) => void;
+  clearConflict: () => void;
+  checkOutcome: () => void;
+}
+
+export interface FormValues<Values> extends FormHandle {
+  initial: Values;
+  get: () => Values;
+  /** Ignored while a save is under way or unsettled. Clears the errors on show. */
+  set: (change: Partial<Values> | ((values: Values) => Partial<Values>)) => void;
+}
+
+export interface Form<Name extends EndpointName, Values> extends FormValues<Values> {
+  /** Never throws. Gives the reply, or `undefined` when nothing was saved. */
+  save: (request: ApiRequest<Name>) => Promise<ApiReply<Name> | undefined>;
+}
+
+/** The latest callbacks of each form that is on screen. */
+const mounted = new Map<string, { onSaved?: (reply: unknown) => void }>();
+/** These outlive the screen, because a draft is stored again when its save ends. */
+const redactions = new Map<string, (values: object) => object>();
+
+function createForm<Name extends EndpointName, Values extends object>(
+  { id, title, endpoint }: Pick<Saver, 'id' | 'title'> & { endpoint: Name },
+  initial: Values,
+): Form<Name, Values> {
+  const keep = (): Promise<boolean> => keepDraft(id, redactions.get(id) ?? ((values) => values));
+  const onSaved = (reply: unknown): void =>
+    mounted.has(id) ? mounted.get(id)?.onSaved?.(reply) : showToast(`${title}: saved`);
+  const saver: Saver = { id, title, endpoint, keep, onSaved };
+  const get = (): Values => (formState(id)?.values as Values | undefined) ?? initial;
+  const frozen = (): boolean => !!(formState(id)?.busy || formState(id)?.unsettled);
+  return {
+    id,
+    initial,
+    get,
+    set(change) {
+      if (frozen()) return;
+      const values = { ...get(), ...(typeof change === 'function' ? change(get()) : change) };
+      const changed = hashKey([values]) !== hashKey([initial]);
+      updateForm(id, {
+        title,
+        values: changed ? values : undefined,
+        restored: changed && formState(id)?.restored,
+        changedAt: Date.now(),
+        errors: undefined,
+        problem: undefined,
+      });
+      void keep();
+    },
+    discard() {
+      if (frozen()) return;
+      resetForm(id);
+      void keep();
+    },
+    refuse: (refusals) => showRefusals(saver, refusals),
+    clearConflict: () => updateForm(id, { conflict: false }),
+    checkOutcome: () => void settle(saver),
+    save: (request) => save(saver, request as WriteRequest) as Promise<ApiReply<Name> | undefined>,
+  };
+}
+
+/** A form's draft and its save. Typing does not redraw the caller: read values by `useFormValue`. */
+export function useForm<Name extends EndpointName, Values extends object>(
+  options: FormOptions<Name, Values>,
+): Form<Name, Values> {
+  const { endpoint, record, title, onSaved, redact } = options;
+  const id = draftId(useSession().user.id, endpoint, record);
+  const initial = JSON.stringify(options.initial);
+  const form = useMemo(
+    () => createForm({ id, title, endpoint }, JSON.parse(initial) as Values),
+    [id, title, endpoint, initial],
+  );
+
+  useLayoutEffect(() => {
+    if (redact) redactions.set(id, (values) => redact(values as Values));
+    mounted.set(id, { onSaved: (reply) => onSaved?.(reply as ApiReply<Name>) });
+    return () => void mounted.delete(id);
+  });
+
+  useLayoutEffect(() => {
+    const state = formState(id);
+    if (state) updateForm(id, { restored: !!state.values, errors: undefined, problem: undefined });
+  }, [id]);
+
+  // Any answer from the server is a chance to settle a save of unknown outcome.
+  useEffect(() => {
+    form.checkOutcome();
+    return useConnection.subscribe(({ online }) => online && form.checkOutcome());
+  }, [form]);
+
+  return form;
+}
+
+/** The same save for one tap with nothing typed, such as Verify. */
+export const useAction = <Name extends EndpointName>(
+  options: ActionOptions<Name>,
+): Form<Name, object> => useForm({ ...options, initial: {} });
+
+/** Redraws only when the selected part changes. A new object or array is compared one level deep. */
+export function useFormValue<Values, Part = Values>(
+  form: FormValues<Values>,
+  select: (values: Values) => Part = (values) => values as unknown as Part,
+): Part {
+  return useDrafts(
+    useShallow((drafts) => select((drafts[form.id]?.values as Values | undefined) ?? form.initial)),
+  );
+}
+
+/** The message for one field, by its dotted path in the request's body. */
+export const useFieldError = (form: FormHandle, field: string): string | undefined =>
+  useDrafts((drafts) => drafts[form.id]?.errors?.[field]);
+
+export interface FormStatus extends Pick<FormState, 'problem' | 'errors'> {
+  dirty: boolean;
+  restored: boolean;
+  busy: boolean;
+  /** The outcome of a save is unknown, and the server could not be asked. */
+  unsettled: boolean;
+  /** Inputs should be read-only. */
+  frozen: boolean;
+  conflict: boolean;
+  notKept: boolean;
+  online: boolean;
+  canSave: boolean;
+}
+
+export function useFormStatus(form: FormHandle): FormStatus {
+  const online = useOnline();
+  return useDrafts(
+    useShallow((drafts) => {
+      const state: Partial<FormState> = drafts[form.id] ?? {};
+      const frozen = !!(state.busy || state.unsettled);
+      return {
+        dirty: !!state.values,
+        restored: !!state.restored,
+        busy: !!state.busy,
+        unsettled: !!state.unsettled && !state.busy,
+        frozen,
+        conflict: !!state.conflict,
+        notKept: !!state.notKept,
+        problem: state.problem,
+        errors: state.errors,
+        online,
+        canSave: online && !frozen,
+      };
+    }),
+  );
+}

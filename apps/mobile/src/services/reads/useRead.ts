@@ -1,0 +1,153 @@
+import type {
+  ApiError,
+  ApiReply,
+  ApiRequest,
+  DownloadedFile,
+  EndpointName,
+  Endpoints,
+} from '@pathlab/contract';
+import { hashKey, useInfiniteQuery, useQuery, type QueryKey } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useMemo } from 'react';
+import { useLock } from '@/stores/lock';
+import { callApi } from '../api';
+import { loadOverCopy, type ReadKey } from './queryClient';
+
+const REFRESH_MS = 30_000;
+
+type NameWhere<Shape> = {
+  [Name in EndpointName]: Endpoints[Name] extends Shape ? Name : never;
+}[EndpointName];
+type FileName = NameWhere<{ method: 'GET'; reply: 'file' }>;
+type RecordName = Exclude<NameWhere<{ method: 'GET' }>, FileName>;
+
+interface Page<Item = unknown> {
+  items: Item[];
+  nextCursor: string | null;
+}
+type ListName = { [Name in RecordName]: ApiReply<Name> extends Page ? Name : never }[RecordName];
+type ItemOf<Name extends ListName> = ApiReply<Name> extends Page<infer Item> ? Item : never;
+
+export interface Read<Data> {
+  /** The latest reply, or else the stored one. It stays when a refresh fails. */
+  data: Data | undefined;
+  /** Why the last try failed. */
+  error: ApiError | null;
+  /** When `data` came, by the phone's clock. */
+  updatedAt: number;
+  /** `data` answers the search before this one. */
+  isPrevious: boolean;
+  refresh: () => Promise<unknown>;
+}
+
+export interface ListRead<Item, First = unknown> extends Read<First> {
+  items: Item[];
+  loadMore: () => void;
+  loadingMore: boolean;
+}
+
+export interface StoredFile extends Omit<DownloadedFile, 'headers'> {
+  headers: Record<string, string>;
+}
+
+interface Options {
+  enabled?: boolean;
+}
+
+/** Whether the user can see this screen: it is on top, and the app is not locked. */
+export function useScreenShowing(): boolean {
+  const focused = useIsFocused();
+  return useLock((lock) => focused && !lock.locked);
+}
+
+function withoutSearch(key: QueryKey): string {
+  const [name, request] = key as readonly [string, { query?: object }];
+  return hashKey([name, { ...request, query: { ...request.query, q: undefined } }]);
+}
+
+/** Results stay while a search is typed, but never under another record, branch or period. */
+const previousSearch =
+  (key: ReadKey) =>
+  <Data>(data: Data | undefined, query?: { queryKey: QueryKey }): Data | undefined =>
+    query && withoutSearch(query.queryKey) === withoutSearch(key) ? data : undefined;
+
+function toRead<Data>(query: {
+  data: Data | undefined;
+  error: ApiError | null;
+  dataUpdatedAt: number;
+  isPlaceholderData: boolean;
+  refetch: () => Promise<unknown>;
+}): Read<Data> {
+  const { data, error, dataUpdatedAt: updatedAt, isPlaceholderData: isPrevious, refetch } = query;
+  return { data, error, updatedAt, isPrevious, refresh: () => refetch() };
+}
+
+/** A record or an unpaged list: stored data at once, then refreshed while its screen is showing. */
+export function useRead<Name extends RecordName>(
+  name: Name,
+  request: ApiRequest<Name>,
+  { enabled = true }: Options = {},
+): Read<ApiReply<Name>> {
+  const queryKey: ReadKey = [name, request, 'one'];
+  const query = useQuery<unknown>({
+    queryKey,
+    queryFn: () => loadOverCopy(queryKey, () => callApi(name, request)),
+    enabled: useScreenShowing() && enabled,
+    refetchInterval: REFRESH_MS,
+    placeholderData: enabled ? previousSearch(queryKey) : undefined,
+  });
+  return toRead(query) as Read<ApiReply<Name>>;
+}
+
+/** A paged list. `data` is its first page, which carries any totals. */
+export function useList<Name extends ListName>(
+  name: Name,
+  request: ApiRequest<Name>,
+  { enabled = true }: Options = {},
+): ListRead<ItemOf<Name>, ApiReply<Name>> {
+  const queryKey: ReadKey = [name, request, 'pages'];
+  const loadPage = (cursor: string | undefined): Promise<unknown> =>
+    callApi(name, { ...request, query: { ...(request as { query?: object }).query, cursor } });
+  const query = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) =>
+      loadOverCopy(queryKey, () => loadPage(pageParam || undefined)) as Promise<Page<ItemOf<Name>>>,
+    initialPageParam: '',
+    getNextPageParam: (page) => page.nextCursor,
+    enabled: useScreenShowing() && enabled,
+    refetchInterval: REFRESH_MS,
+    placeholderData: enabled ? previousSearch(queryKey) : undefined,
+  });
+  const { hasNextPage, isPlaceholderData, isFetchingNextPage, fetchNextPage } = query;
+  const pages = query.data?.pages;
+  const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
+  return {
+    ...toRead(query),
+    data: pages?.[0] as ApiReply<Name> | undefined,
+    items,
+    loadingMore: isFetchingNextPage,
+    loadMore() {
+      if (hasNextPage && !isPlaceholderData && !isFetchingNextPage) void fetchNextPage();
+    },
+  };
+}
+
+/** A PDF, kept for offline reading. It is fetched again on focus and after a save, not on a timer. */
+export function useFile<Name extends FileName>(
+  name: Name,
+  request: ApiRequest<Name>,
+  { enabled = true }: Options = {},
+): Read<StoredFile> {
+  const queryKey: ReadKey = [name, request, 'one'];
+  const download = async (): Promise<StoredFile> => {
+    const { headers, ...file } = (await callApi(name, request)) as DownloadedFile;
+    return { ...file, headers: Object.fromEntries(headers.entries()) };
+  };
+  return toRead(
+    useQuery({
+      queryKey,
+      queryFn: () => loadOverCopy(queryKey, download),
+      enabled: useScreenShowing() && enabled,
+    }),
+  );
+}

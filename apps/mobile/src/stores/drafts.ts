@@ -1,0 +1,30 @@
+import { create } from 'zustand';
+
+/** The part of a form that outlives the app. */
+export interface Draft {
+  title: string;
+  /** Absent until the user has changed something. */
+  values?: object;
+  changedAt?: number;
+  /** The idempotency key. It stays until a save under it is known to have gone through. */
+  writeKey?: string;
+  /** A save was sent, and nobody knows yet whether it went through. */
+  unsettled?: boolean;
+}
+
+export interface FormState extends Draft {
+  busy?: boolean;
+  /** The values are from an earlier visit. */
+  restored?: boolean;
+  /** The last save met a newer version of the record. */
+  conflict?: boolean;
+  /** Messages by the dotted path of their field. */
+  errors?: Record<string, string>;
+  /** Why the last save did not go through. */
+  problem?: { code: string; message: string };
+  /** The phone refused to store the draft. */
+  notKept?: boolean;
+}
+
+/** The signed-in user's forms, by id. */
+export const useDrafts = create<Record<string, FormState | undefined>>(() => ({}));
