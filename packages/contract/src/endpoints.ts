@@ -3,6 +3,7 @@ import { billEndpoints } from './bills';
 import { patientEndpoints } from './patients';
 import { paymentEndpoints } from './payments';
 import { rateEndpoints } from './rates';
+import { resultEndpoints } from './results';
 import { booksEndpoints } from './books';
 import { dashboardEndpoints } from './dashboard';
 import { reportEndpoints } from './reports';
@@ -15,6 +16,7 @@ export const endpoints = {
   ...patientEndpoints,
   ...paymentEndpoints,
   ...rateEndpoints,
+  ...resultEndpoints,
   ...dashboardEndpoints,
   ...reportEndpoints,
   ...supplierEndpoints,

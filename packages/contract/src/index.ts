@@ -9,6 +9,8 @@ export * from './bills';
 export * from './patients';
 export * from './payments';
 export * from './rates';
+export * from './results';
+export * from './samples';
 export * from './books';
 export * from './dashboard';
 export * from './suppliers';

@@ -1,4 +1,4 @@
-import type { Flag } from '@pathlab/domain';
+import type { Flag, ResultChange } from '@pathlab/domain';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -127,7 +127,7 @@ export const resultHistory = pgTable(
   {
     ...resultColumns,
     id: rowId(),
-    change: text().$type<'replaced' | 'cleared' | 'voided' | 'reopened'>().notNull(),
+    change: text().$type<ResultChange>().notNull(),
     changeReason: text().notNull(),
     changedBy: uuid().notNull(),
     changedAt: instant().notNull(),
