@@ -1,0 +1,1 @@
+export { PeriodPatientsScreen as default } from '@/components/dashboard/PeriodLists';

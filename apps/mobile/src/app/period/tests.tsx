@@ -1,0 +1,1 @@
+export { PeriodTestsScreen as default } from '@/components/dashboard/PeriodLists';
