@@ -3,6 +3,7 @@ import { execSync } from 'node:child_process';
 
 export default defineConfig({
   testDir: 'e2e',
+  globalSetup: './e2e/support/seed.ts',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   workers: 2,

@@ -17,4 +17,9 @@ function project(platform) {
   };
 }
 
-module.exports = { projects: [project('android'), project('ios')], testTimeout: 30_000 };
+module.exports = {
+  projects: [project('android'), project('ios')],
+  globalSetup: './src/testing/prepareLab.mjs',
+  globalTeardown: './src/testing/removeLab.mjs',
+  testTimeout: 120_000,
+};

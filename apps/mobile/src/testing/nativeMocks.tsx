@@ -36,3 +36,25 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
+
+jest.mock('expo-crypto', () => jest.requireActual('./nodeCrypto'));
+
+jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
+
+jest.mock('expo-secure-store', () => {
+  const { secureStore } = jest.requireActual('./phone').phone;
+  return {
+    getItemAsync: async (name) => secureStore.get(name) ?? null,
+    setItemAsync: async (name, value) => void secureStore.set(name, value),
+    deleteItemAsync: async (name) => void secureStore.delete(name),
+  };
+});
+
+jest.mock('expo-local-authentication', () => {
+  const { phone } = jest.requireActual('./phone');
+  return {
+    SecurityLevel: { NONE: 0, BIOMETRIC_STRONG: 3 },
+    getEnrolledLevelAsync: async () => (phone.biometrics.enrolled ? 3 : 0),
+    authenticateAsync: async () => ({ success: phone.biometrics.matches }),
+  };
+});

@@ -1,9 +1,8 @@
-import { ROLE_LABELS } from '@pathlab/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { MenuRow, Screen, SectionLabel } from '@/components';
 import { useBranchLabel, useCan, useSession } from '@/services';
-import { signOut } from '@/services/account/signOut';
+import { SignOutRow } from './SignOutRow';
 
 const SUPPLIER_ROWS = [
   {
@@ -42,7 +41,7 @@ const BOOK_ROWS = [
 ] as const;
 
 export function MoreScreen(): ReactElement {
-  const { user, org } = useSession();
+  const { org } = useSession();
   const rows = [
     ...(useCan('viewSuppliers') ? SUPPLIER_ROWS : []),
     ...(useCan('viewBooks') ? BOOK_ROWS : []),
@@ -59,13 +58,7 @@ export function MoreScreen(): ReactElement {
         subtitle="Branch, unlock and password"
         onPress={() => router.push('/settings')}
       />
-      <MenuRow
-        danger
-        icon="log-out-outline"
-        title="Sign out"
-        subtitle={`${user.displayName} · ${user.roles.map((role) => ROLE_LABELS[role]).join(', ')}`}
-        onPress={signOut}
-      />
+      <SignOutRow />
     </Screen>
   );
 }
