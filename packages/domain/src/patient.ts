@@ -35,8 +35,9 @@ export const ageInYears = (birthDate: Day, today: Day): number =>
 export function birthDateOf(
   { birthDate, ageYears }: { birthDate?: Day; ageYears?: number },
   today: Day,
+  fieldPrefix = '',
 ): Outcome<Day> {
-  const field = birthDate === undefined ? 'ageYears' : 'birthDate';
+  const field = fieldPrefix + (birthDate === undefined ? 'ageYears' : 'birthDate');
   const born =
     birthDate ??
     (ageYears === undefined ? null : birthDateFromAge({ count: ageYears, unit: 'year' }, today));

@@ -1,7 +1,9 @@
-import type { PaymentMode, ResultStage, Sex } from '@pathlab/domain';
-import { date, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
-import { clients } from './catalog';
-import { instant, labId, labRecord, money, refersTo, rowId } from './columns';
+import type { BillChange } from '@pathlab/contract';
+import type { BillStatus, DiscountRule, ItemKind, PaymentKind, PaymentMode, ResultStage, Sex } from '@pathlab/domain';
+import { sql } from 'drizzle-orm';
+import { boolean, date, index, integer, jsonb, pgTable, primaryKey, text, unique, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { catalogItems, clients } from './catalog';
+import { instant, labId, labRecord, money, ownLabOnly, refersTo, rowId } from './columns';
 import { branches, users } from './labs';
 
 export const patients = pgTable(
@@ -13,6 +15,8 @@ export const patients = pgTable(
     birthDate: date().notNull(),
     sex: text().$type<Sex>().notNull(),
     phone: text().notNull().default(''),
+    /** Every word follows a space, so that a search can ask for the start of a word. */
+    searchText: text().notNull().generatedAlwaysAs(sql`' ' || lower(translate(name, '.,/-', '    ')) || ' ' || phone`),
     version: integer().notNull().default(1),
   },
   labRecord,
@@ -27,17 +31,19 @@ export const bills = pgTable(
     branchId: uuid().notNull(),
     patientId: uuid().notNull(),
     clientId: uuid(),
+    payerId: uuid().notNull().generatedAlwaysAs(sql`coalesce(client_id, patient_id)`),
     referrer: text().notNull(),
     day: date().notNull(),
     createdAt: instant().notNull(),
     createdBy: uuid().notNull(),
     gross: money().notNull(),
     discount: money().notNull(),
+    discountRule: jsonb().$type<DiscountRule>().notNull().default({ kind: 'amount', value: 0 }),
     net: money().notNull(),
     paid: money().notNull(),
     due: money().notNull(),
     advance: money().notNull(),
-    status: text().$type<'unpaid' | 'partial' | 'settled'>().notNull(),
+    status: text().$type<BillStatus>().notNull(),
     /** Distinct tests, after opening panels and packages. */
     testCount: integer().notNull(),
     cancelledAt: instant(),
@@ -51,11 +57,54 @@ export const bills = pgTable(
     ...labRecord(t),
     unique('bills_number').on(t.labId, t.number),
     index('bills_by_day').on(t.labId, t.branchId, t.day, t.id),
-    index('bills_by_patient').on(t.labId, t.patientId, t.day),
+    index('bills_by_patient').on(t.labId, t.patientId, t.day, t.branchId),
+    index('bills_due').on(t.labId, t.branchId, t.day, t.id, t.status).where(sql`due > 0`),
+    index('bills_with_advance').on(t.labId, t.payerId, t.branchId).where(sql`advance > 0`),
     refersTo('bills_branch', [t.labId, t.branchId], branches),
     refersTo('bills_patient', [t.labId, t.patientId], patients),
     refersTo('bills_client', [t.labId, t.clientId], clients),
     refersTo('bills_creator', [t.labId, t.createdBy], users),
+  ],
+);
+
+/** A bill's present lines, with the name, price and tests that each had when it was added. */
+export const billLines = pgTable(
+  'bill_lines',
+  {
+    labId: labId(),
+    billId: uuid().notNull(),
+    itemId: uuid().notNull(),
+    position: integer().notNull(),
+    name: text().notNull(),
+    kind: text().$type<ItemKind>().notNull(),
+    price: money().notNull(),
+    walkinFallback: boolean().notNull().default(false),
+    testIds: uuid().array().notNull(),
+  },
+  (t) => [
+    primaryKey({ columns: [t.labId, t.billId, t.itemId] }),
+    ownLabOnly(t.labId),
+    refersTo('bill_lines_bill', [t.labId, t.billId], bills),
+    refersTo('bill_lines_item', [t.labId, t.itemId], catalogItems),
+  ],
+);
+
+/** Each edit and cancellation. */
+export const billChanges = pgTable(
+  'bill_changes',
+  {
+    labId: labId(),
+    billId: uuid().notNull(),
+    id: rowId(),
+    at: instant().notNull(),
+    userId: uuid().notNull(),
+    detail: jsonb().$type<Omit<BillChange, 'id' | 'at' | 'userName'>>().notNull(),
+  },
+  (t) => [
+    primaryKey({ columns: [t.labId, t.billId, t.id] }),
+    ownLabOnly(t.labId),
+    refersTo('bill_changes_bill', [t.labId, t.billId], bills),
+    refersTo('bill_changes_user', [t.labId, t.userId], users),
   ],
 );
 
@@ -66,21 +115,37 @@ export const payments = pgTable(
     id: rowId(),
     billId: uuid().notNull(),
     branchId: uuid().notNull(),
-    kind: text().$type<'receipt' | 'refund' | 'reversal' | 'transfer'>().notNull(),
+    payerId: uuid().notNull(),
+    kind: text().$type<PaymentKind>().notNull(),
     /** Signed: a bill's `paid` is the sum of its rows. */
     amount: money().notNull(),
     /** Null on a transfer, which stays out of collections. */
     mode: text().$type<PaymentMode>(),
     ref: text().notNull().default(''),
+    /** Stored, because row security keeps a query from using an index on `upper(ref)`. */
+    refKey: text().notNull().generatedAlwaysAs(sql`upper(ref)`),
+    cardLast4: text().notNull().default(''),
     /** The day on which it counts. A correction counts on the original's day. */
     day: date().notNull(),
     at: instant().notNull(),
     userId: uuid().notNull(),
+    /** Whose drawer it counts in. A correction counts in that of whoever took the original. */
+    collectorId: uuid().notNull(),
+    /** On a reversal and its replacements. */
+    correctsId: uuid(),
+    reason: text().notNull().default(''),
+    /** On a transfer. */
+    otherBillId: uuid(),
   },
   (t) => [
     ...labRecord(t),
     index('payments_by_bill').on(t.labId, t.billId),
-    index('payments_by_day').on(t.labId, t.branchId, t.day, t.mode, t.amount),
+    index('payments_by_day').on(t.labId, t.branchId, t.day, t.id, t.mode, t.amount),
+    index('payments_in_cash').on(t.labId, t.payerId, t.day).where(sql`mode = 'cash'`),
+    index('payments_by_reference').on(t.labId, t.refKey, t.id).where(sql`ref <> ''`),
+    uniqueIndex('payments_reversed_once').on(t.labId, t.correctsId).where(sql`kind = 'reversal'`),
+    refersTo('payments_original', [t.labId, t.correctsId], t),
+    refersTo('payments_other_bill', [t.labId, t.otherBillId], bills),
     refersTo('payments_bill', [t.labId, t.billId], bills),
     refersTo('payments_branch', [t.labId, t.branchId], branches),
     refersTo('payments_user', [t.labId, t.userId], users),

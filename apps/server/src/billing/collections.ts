@@ -1,0 +1,93 @@
+import type { ApiReply, Takings } from '@pathlab/contract';
+import { paise, sumPaise, type Paise, type PaymentMode } from '@pathlab/domain';
+import { and, between, desc, eq, isNotNull, ne, sql, type SQL } from 'drizzle-orm';
+import type { Tx } from '../db/database';
+import { readCursor, toPage } from '../db/queries';
+import { payments } from '../db/schema';
+import type { Handlers } from '../http/handler';
+import { dayAndId } from './listBills';
+import { isMoneyIn, nameOfUser, paymentColumns } from './paymentRows';
+
+interface Subtotal {
+  userId: string;
+  userName: string;
+  mode: PaymentMode | null;
+  received: Paise;
+  net: Paise;
+  corrections: number;
+}
+
+function takingsOf(subtotals: Subtotal[]): Takings {
+  const by = (mode: PaymentMode): Takings['cash'] => {
+    const rows = subtotals.filter((row) => row.mode === mode);
+    const received = sumPaise(rows.map((row) => row.received));
+    const net = sumPaise(rows.map((row) => row.net));
+    return { received, refunded: paise(received - net), net };
+  };
+  const [cash, upi, card] = [by('cash'), by('upi'), by('card')];
+  const online = sumPaise([upi.net, card.net]);
+  const corrections = subtotals.reduce((count, row) => count + row.corrections, 0);
+  return { cash, upi, card, online, total: sumPaise([cash.net, online]), corrections };
+}
+
+async function summarise(
+  tx: Tx,
+  inPeriod: SQL | undefined,
+): Promise<ApiReply<'getCollections'>['summary']> {
+  const subtotals: Subtotal[] = await tx
+    .select({
+      userId: payments.collectorId,
+      userName: nameOfUser(sql`payments.collector_id`),
+      mode: payments.mode,
+      received: sql<Paise>`coalesce(sum(amount) filter (where ${isMoneyIn}), 0)`,
+      net: sql<Paise>`sum(amount)`,
+      corrections: sql<number>`count(*) filter (where kind = 'reversal')`,
+    })
+    .from(payments)
+    .where(inPeriod)
+    .groupBy(payments.collectorId, payments.mode);
+  const byUser = [...new Map(subtotals.map((row) => [row.userId, row.userName]))]
+    .map(([userId, userName]) => ({
+      userId,
+      userName,
+      ...takingsOf(subtotals.filter((row) => row.userId === userId)),
+    }))
+    .sort((a, b) => a.userName.localeCompare(b.userName));
+  return { ...takingsOf(subtotals), byUser };
+}
+
+const rowColumns = {
+  ...paymentColumns,
+  billNumber: sql<string>`(select number from bills where bills.id = payments.bill_id)`,
+  patientName: sql<string>`(
+    select name from patients
+    where patients.id = (select patient_id from bills where bills.id = payments.bill_id))`,
+};
+
+export const getCollections: Handlers['getCollections'] = async (ctx, { query }) => {
+  const { branchId, from, to, mode, collectorId, limit } = query;
+  ctx.requireBranch(branchId);
+  const after = readCursor(query.cursor, dayAndId);
+  const inPeriod = and(
+    eq(payments.branchId, branchId),
+    between(payments.day, from, to),
+    isNotNull(payments.mode),
+  );
+  const [rows, summary] = await Promise.all([
+    ctx.tx
+      .select(rowColumns)
+      .from(payments)
+      .where(
+        and(
+          inPeriod,
+          mode && (mode === 'online' ? ne(payments.mode, 'cash') : eq(payments.mode, mode)),
+          collectorId ? eq(payments.collectorId, collectorId) : undefined,
+          after && sql`(${payments.day}, ${payments.id}) < (${after[0]}, ${after[1]})`,
+        ),
+      )
+      .orderBy(desc(payments.day), desc(payments.id))
+      .limit(limit + 1),
+    after ? null : summarise(ctx.tx, inPeriod),
+  ]);
+  return { ...toPage(rows, limit, ({ day, id }) => [day, id]), summary };
+};

@@ -1,0 +1,21 @@
+import type { Handlers } from '../http/handler';
+import { getAdvance } from './advances';
+import { cancelBill, editBill } from './changeBill';
+import { getCollections } from './collections';
+import { createBill } from './createBill';
+import { listBills } from './listBills';
+import { loadBill } from './loadBill';
+import { paymentHandlers } from './paymentHandlers';
+import { rateHandlers } from './rates';
+
+export const billingHandlers = {
+  ...rateHandlers,
+  ...paymentHandlers,
+  listBills,
+  createBill,
+  getBill: (ctx, { params }) => loadBill(ctx, params.id),
+  editBill,
+  cancelBill,
+  getAdvance,
+  getCollections,
+} satisfies Partial<Handlers>;

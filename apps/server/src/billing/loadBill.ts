@@ -1,0 +1,68 @@
+import type { Bill } from '@pathlab/contract';
+import { reportStanding, type BillLine, type Paise } from '@pathlab/domain';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+import type { Tx } from '../db/database';
+import { found } from '../db/queries';
+import { billChanges, billLines, bills, patients } from '../db/schema';
+import type { Context } from '../http/context';
+import { patientColumns, toPatient } from '../patients/patients';
+import { samplesOfBill } from '../results/billSamples';
+import { nameOfUser, paymentsOfBill } from './paymentRows';
+
+/** For a query that joins `patients`. */
+export const billSummaryColumns = {
+  ...getTableColumns(bills),
+  patient: patientColumns,
+  clientName: sql<string | null>`(select name from clients where clients.id = bills.client_id)`,
+};
+
+const detailColumns = {
+  ...billSummaryColumns,
+  createdByName: nameOfUser(bills.createdBy),
+  availableAdvance: sql<Paise>`(
+    select coalesce(sum(held.advance), 0) from bills held
+    where held.advance > 0 and held.payer_id = bills.payer_id
+      and held.branch_id = bills.branch_id and held.id <> bills.id)`,
+};
+
+export const linesOfBill = async (
+  tx: Tx,
+  billId: string,
+): Promise<(BillLine & { position: number })[]> =>
+  tx.select().from(billLines).where(eq(billLines.billId, billId)).orderBy(billLines.position);
+
+/** The whole bill in one round trip. It checks the caller's branch. */
+export async function loadBill(ctx: Context, billId: string): Promise<Bill> {
+  const { tx } = ctx;
+  const [rows, items, payments, changes, samples] = await Promise.all([
+    tx
+      .select(detailColumns)
+      .from(bills)
+      .innerJoin(patients, eq(patients.id, bills.patientId))
+      .where(eq(bills.id, billId)),
+    linesOfBill(tx, billId),
+    paymentsOfBill(tx, billId),
+    tx
+      .select({
+        id: billChanges.id,
+        at: billChanges.at,
+        userName: nameOfUser(sql`bill_changes.user_id`),
+        detail: billChanges.detail,
+      })
+      .from(billChanges)
+      .where(eq(billChanges.billId, billId))
+      .orderBy(billChanges.at, billChanges.id),
+    samplesOfBill(ctx, billId),
+  ]);
+  const bill = found(rows, 'bill');
+  ctx.requireBranch(bill.branchId);
+  return {
+    ...bill,
+    patient: toPatient(bill.patient, ctx.today),
+    items,
+    payments,
+    changes: changes.map(({ detail, ...change }) => ({ ...change, ...detail })),
+    samples,
+    report: ctx.can('viewReports') ? reportStanding(bill) : undefined,
+  };
+}

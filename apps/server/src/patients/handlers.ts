@@ -1,0 +1,60 @@
+import { fields, type KnownPatient } from '@pathlab/contract';
+import { ageInYears, birthDateOf, type Day } from '@pathlab/domain';
+import { desc, eq, sql } from 'drizzle-orm';
+import { advanceOf } from '../billing/advances';
+import { found, isAnyOf, only, readCursor, toPage } from '../db/queries';
+import { patients } from '../db/schema';
+import { allowed, requireVersion, type Context } from '../http/context';
+import type { Handlers } from '../http/handler';
+import { reassessPatient } from '../results/billSamples';
+import { patientColumns, toPatient } from './patients';
+import { findPatientIds, searchFragments } from './search';
+
+async function knownPatients(ctx: Context, ids: string[]): Promise<KnownPatient[]> {
+  const lastVisit = sql<Day | null>`(
+    select day from bills
+    where patient_id = patients.id and ${isAnyOf(sql`branch_id`, ctx.caller.user.branchIds)}
+    order by day desc limit 1)`;
+  const rows = await ctx.tx
+    .select({ ...patientColumns, lastVisit })
+    .from(patients)
+    .where(isAnyOf(patients.id, ids))
+    .orderBy(desc(patients.id));
+  return rows.map((row) => toPatient(row, ctx.today));
+}
+
+export const patientHandlers = {
+  async listPatients(ctx, { query: { q = '', cursor, limit } }) {
+    const beforeId = readCursor(cursor, fields.id);
+    const ids = await findPatientIds(ctx.tx, searchFragments(q), limit + 1, beforeId);
+    return toPage(await knownPatients(ctx, ids), limit, ({ id }) => id);
+  },
+
+  async getPatient(ctx, { params, query: { branchId } }) {
+    const branchIds = branchId ? [ctx.requireBranch(branchId).id] : ctx.caller.user.branchIds;
+    const [rows, advance] = await Promise.all([
+      knownPatients(ctx, [params.id]),
+      advanceOf(ctx.tx, params.id, branchIds),
+    ]);
+    return { ...found(rows, 'patient'), advance };
+  },
+
+  async correctPatient(ctx, { params, body }) {
+    const isThis = eq(patients.id, params.id);
+    const rows = await ctx.tx.select().from(patients).where(isThis).for('no key update');
+    const before = found(rows, 'patient');
+    requireVersion(before, body.version, 'patient');
+    const ageNow = ageInYears(before.birthDate, ctx.today);
+    // An age sent back unchanged must not move a birth date that is known to the day.
+    const sameAge = body.birthDate === undefined && (body.ageYears ?? ageNow) === ageNow;
+    const birthDate = sameAge ? before.birthDate : allowed(birthDateOf(body, ctx.today));
+    const { name, sex, phone } = body;
+    const after = await ctx.tx
+      .update(patients)
+      .set({ name, sex, phone, birthDate, version: before.version + 1 })
+      .where(isThis)
+      .returning(patientColumns);
+    await reassessPatient(ctx, params.id);
+    return toPatient(only(after), ctx.today);
+  },
+} satisfies Partial<Handlers>;
