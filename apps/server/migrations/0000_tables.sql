@@ -49,6 +49,31 @@ CREATE TABLE "writes" (
 );
 --> statement-breakpoint
 ALTER TABLE "writes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "bill_changes" (
+	"lab_id" uuid DEFAULT current_setting('pathlab.lab')::uuid NOT NULL,
+	"bill_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"at" timestamp(3) with time zone NOT NULL,
+	"user_id" uuid NOT NULL,
+	"detail" jsonb NOT NULL,
+	CONSTRAINT "bill_changes_lab_id_bill_id_id_pk" PRIMARY KEY("lab_id","bill_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "bill_changes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "bill_lines" (
+	"lab_id" uuid DEFAULT current_setting('pathlab.lab')::uuid NOT NULL,
+	"bill_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"name" text NOT NULL,
+	"kind" text NOT NULL,
+	"price" bigint NOT NULL,
+	"walkin_fallback" boolean DEFAULT false NOT NULL,
+	"test_ids" uuid[] NOT NULL,
+	CONSTRAINT "bill_lines_lab_id_bill_id_item_id_pk" PRIMARY KEY("lab_id","bill_id","item_id")
+);
+--> statement-breakpoint
+ALTER TABLE "bill_lines" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "bills" (
 	"lab_id" uuid DEFAULT current_setting('pathlab.lab')::uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -56,12 +81,14 @@ CREATE TABLE "bills" (
 	"branch_id" uuid NOT NULL,
 	"patient_id" uuid NOT NULL,
 	"client_id" uuid,
+	"payer_id" uuid GENERATED ALWAYS AS (coalesce(client_id, patient_id)) STORED NOT NULL,
 	"referrer" text NOT NULL,
 	"day" date NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL,
 	"created_by" uuid NOT NULL,
 	"gross" bigint NOT NULL,
 	"discount" bigint NOT NULL,
+	"discount_rule" jsonb DEFAULT '{"kind":"amount","value":0}'::jsonb NOT NULL,
 	"net" bigint NOT NULL,
 	"paid" bigint NOT NULL,
 	"due" bigint NOT NULL,
@@ -85,6 +112,7 @@ CREATE TABLE "patients" (
 	"birth_date" date NOT NULL,
 	"sex" text NOT NULL,
 	"phone" text DEFAULT '' NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (' ' || lower(translate(name, '.,/-', '    ')) || ' ' || phone) STORED NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL,
 	CONSTRAINT "patients_lab_id_id_pk" PRIMARY KEY("lab_id","id")
 );
@@ -95,13 +123,20 @@ CREATE TABLE "payments" (
 	"id" uuid NOT NULL,
 	"bill_id" uuid NOT NULL,
 	"branch_id" uuid NOT NULL,
+	"payer_id" uuid NOT NULL,
 	"kind" text NOT NULL,
 	"amount" bigint NOT NULL,
 	"mode" text,
 	"ref" text DEFAULT '' NOT NULL,
+	"ref_key" text GENERATED ALWAYS AS (upper(ref)) STORED NOT NULL,
+	"card_last4" text DEFAULT '' NOT NULL,
 	"day" date NOT NULL,
 	"at" timestamp(3) with time zone NOT NULL,
 	"user_id" uuid NOT NULL,
+	"collector_id" uuid NOT NULL,
+	"corrects_id" uuid,
+	"reason" text DEFAULT '' NOT NULL,
+	"other_bill_id" uuid,
 	CONSTRAINT "payments_lab_id_id_pk" PRIMARY KEY("lab_id","id")
 );
 --> statement-breakpoint
@@ -403,10 +438,16 @@ CREATE TABLE "report_events" (
 --> statement-breakpoint
 ALTER TABLE "report_events" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_fk" FOREIGN KEY ("lab_id","user_id") REFERENCES "public"."users"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bill_changes" ADD CONSTRAINT "bill_changes_bill_fk" FOREIGN KEY ("lab_id","bill_id") REFERENCES "public"."bills"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bill_changes" ADD CONSTRAINT "bill_changes_user_fk" FOREIGN KEY ("lab_id","user_id") REFERENCES "public"."users"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bill_lines" ADD CONSTRAINT "bill_lines_bill_fk" FOREIGN KEY ("lab_id","bill_id") REFERENCES "public"."bills"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bill_lines" ADD CONSTRAINT "bill_lines_item_fk" FOREIGN KEY ("lab_id","item_id") REFERENCES "public"."catalog_items"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bills" ADD CONSTRAINT "bills_branch_fk" FOREIGN KEY ("lab_id","branch_id") REFERENCES "public"."branches"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bills" ADD CONSTRAINT "bills_patient_fk" FOREIGN KEY ("lab_id","patient_id") REFERENCES "public"."patients"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bills" ADD CONSTRAINT "bills_client_fk" FOREIGN KEY ("lab_id","client_id") REFERENCES "public"."clients"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bills" ADD CONSTRAINT "bills_creator_fk" FOREIGN KEY ("lab_id","created_by") REFERENCES "public"."users"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_original_fk" FOREIGN KEY ("lab_id","corrects_id") REFERENCES "public"."payments"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_other_bill_fk" FOREIGN KEY ("lab_id","other_bill_id") REFERENCES "public"."bills"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_bill_fk" FOREIGN KEY ("lab_id","bill_id") REFERENCES "public"."bills"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_branch_fk" FOREIGN KEY ("lab_id","branch_id") REFERENCES "public"."branches"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_user_fk" FOREIGN KEY ("lab_id","user_id") REFERENCES "public"."users"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -437,9 +478,14 @@ ALTER TABLE "report_events" ADD CONSTRAINT "report_events_bill_fk" FOREIGN KEY (
 ALTER TABLE "report_events" ADD CONSTRAINT "report_events_user_fk" FOREIGN KEY ("lab_id","user_id") REFERENCES "public"."users"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "audit_log_record" ON "audit_log" USING btree ("lab_id","record_id");--> statement-breakpoint
 CREATE INDEX "bills_by_day" ON "bills" USING btree ("lab_id","branch_id","day","id");--> statement-breakpoint
-CREATE INDEX "bills_by_patient" ON "bills" USING btree ("lab_id","patient_id","day");--> statement-breakpoint
+CREATE INDEX "bills_by_patient" ON "bills" USING btree ("lab_id","patient_id","day","branch_id");--> statement-breakpoint
+CREATE INDEX "bills_due" ON "bills" USING btree ("lab_id","branch_id","day","id","status") WHERE due > 0;--> statement-breakpoint
+CREATE INDEX "bills_with_advance" ON "bills" USING btree ("lab_id","payer_id","branch_id") WHERE advance > 0;--> statement-breakpoint
 CREATE INDEX "payments_by_bill" ON "payments" USING btree ("lab_id","bill_id");--> statement-breakpoint
-CREATE INDEX "payments_by_day" ON "payments" USING btree ("lab_id","branch_id","day","mode","amount");--> statement-breakpoint
+CREATE INDEX "payments_by_day" ON "payments" USING btree ("lab_id","branch_id","day","id","mode","amount");--> statement-breakpoint
+CREATE INDEX "payments_in_cash" ON "payments" USING btree ("lab_id","payer_id","day") WHERE mode = 'cash';--> statement-breakpoint
+CREATE INDEX "payments_by_reference" ON "payments" USING btree ("lab_id","ref_key","id") WHERE ref <> '';--> statement-breakpoint
+CREATE UNIQUE INDEX "payments_reversed_once" ON "payments" USING btree ("lab_id","corrects_id") WHERE kind = 'reversal';--> statement-breakpoint
 CREATE INDEX "ledger_entries_by_account" ON "ledger_entries" USING btree ("lab_id","branch_id","account","day","serial");--> statement-breakpoint
 CREATE UNIQUE INDEX "samples_label" ON "samples" USING btree ("lab_id","label") WHERE label is not null;--> statement-breakpoint
 CREATE INDEX "samples_by_bill" ON "samples" USING btree ("lab_id","bill_id");--> statement-breakpoint
@@ -454,6 +500,8 @@ CREATE POLICY "own_lab" ON "counters" AS PERMISSIVE FOR ALL TO public USING ("co
 CREATE POLICY "own_lab" ON "sessions" AS PERMISSIVE FOR ALL TO public USING ("sessions"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
 CREATE POLICY "own_lab" ON "sign_in_failures" AS PERMISSIVE FOR ALL TO public USING ("sign_in_failures"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
 CREATE POLICY "own_lab" ON "writes" AS PERMISSIVE FOR ALL TO public USING ("writes"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
+CREATE POLICY "own_lab" ON "bill_changes" AS PERMISSIVE FOR ALL TO public USING ("bill_changes"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
+CREATE POLICY "own_lab" ON "bill_lines" AS PERMISSIVE FOR ALL TO public USING ("bill_lines"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
 CREATE POLICY "own_lab" ON "bills" AS PERMISSIVE FOR ALL TO public USING ("bills"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
 CREATE POLICY "own_lab" ON "patients" AS PERMISSIVE FOR ALL TO public USING ("patients"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
 CREATE POLICY "own_lab" ON "payments" AS PERMISSIVE FOR ALL TO public USING ("payments"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint

@@ -3,7 +3,6 @@ import {
   DISCOUNT_KINDS,
   ITEM_KINDS,
   PAYMENT_KINDS,
-  REPORT_STAGES,
   SURPLUS_ACTIONS,
 } from '@pathlab/domain';
 import { z } from 'zod';
@@ -27,6 +26,8 @@ import {
   writeBody,
 } from './fields';
 import { patient, patientDetails } from './patients';
+import { reportProgress } from './reports';
+import { billSample } from './samples';
 
 export const BILL_LIMITS = { items: 100, paymentLines: 10, referenceLength: 40 } as const;
 
@@ -152,13 +153,11 @@ export const bill = billSummary.extend({
   /** These two are oldest first. Sorted together by `at`, then `id`, they are the bill's history. */
   payments: z.array(billPayment),
   changes: z.array(billChange),
-  samples: z.array(z.object({ id, barcode: z.string() })),
+  samples: z.array(billSample),
   /** The payer's advance on their other bills in this branch. */
   availableAdvance: money,
   /** Left out for a role that may not see reports. */
-  report: z
-    .object({ stage: z.enum(REPORT_STAGES), interim: z.boolean(), sendAgain: z.boolean() })
-    .optional(),
+  report: reportProgress.optional(),
 });
 export type Bill = z.output<typeof bill>;
 

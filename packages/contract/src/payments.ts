@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { bill, billPayment, billReason, paymentLines } from './bills';
+import { branchPeriod } from './dashboard';
 import type { EndpointTable } from './endpoint';
 import {
   amount,
-  day,
   forwardRange,
   id,
   idParams,
@@ -96,9 +96,7 @@ export const paymentEndpoints = {
     access: ['viewBills'],
     query: z
       .object({
-        branchId: id,
-        from: day,
-        to: day,
+        ...branchPeriod,
         /** These two narrow the items, and leave the summary whole. */
         mode: z.enum(['cash', 'online', 'upi', 'card']).optional(),
         collectorId: id.optional(),

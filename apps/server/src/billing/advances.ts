@@ -39,11 +39,18 @@ export async function takeAdvance(
   field: string,
 ): Promise<(toBillId: string) => Movement[]> {
   const outcome = drawAdvance(amount, due, await holdersOf(ctx.tx, payerId, branchId));
-  const draws = allowed(outcome.ok ? outcome : { ok: false, refusal: { ...outcome.refusal, field } });
+  const draws = allowed(
+    outcome.ok ? outcome : { ok: false, refusal: { ...outcome.refusal, field } },
+  );
   await Promise.all(draws.map((draw) => updateBill(ctx, draw.from, paise(-draw.amount))));
   return (toBillId) =>
     draws.flatMap((draw): Movement[] => [
-      { kind: 'transfer', amount: paise(-draw.amount), billId: draw.from.id, otherBillId: toBillId },
+      {
+        kind: 'transfer',
+        amount: paise(-draw.amount),
+        billId: draw.from.id,
+        otherBillId: toBillId,
+      },
       { kind: 'transfer', amount: draw.amount, otherBillId: draw.from.id },
     ]);
 }

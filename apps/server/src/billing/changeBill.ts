@@ -12,9 +12,9 @@ import {
   type Charge,
   type SurplusChoice,
 } from '@pathlab/domain';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { isAnyOf } from '../db/queries';
-import { billChanges, billLines, type bills } from '../db/schema';
+import { billChanges, billLines, bills } from '../db/schema';
 import { newId } from '../db/schema/columns';
 import { allowed, type Context } from '../http/context';
 import type { Handlers } from '../http/handler';
@@ -91,6 +91,13 @@ export const editBill: Handlers['editBill'] = async (ctx, { params, body }) => {
   ]);
 
   const referrer = (body.referrer ?? bill.referrer) || DEFAULT_REFERRER;
+  if (referrer !== bill.referrer) {
+    // The report prints the referrer.
+    await tx
+      .update(bills)
+      .set({ reportRevision: sql`${bills.reportRevision} + 1` })
+      .where(eq(bills.id, bill.id));
+  }
   return applyChange(ctx, bill, {
     after: { ...charge, discountRule, referrer },
     testIds: basket.testIds,

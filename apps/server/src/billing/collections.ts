@@ -1,11 +1,11 @@
 import type { ApiReply, Takings } from '@pathlab/contract';
 import { paise, sumPaise, type Paise, type PaymentMode } from '@pathlab/domain';
 import { and, between, desc, eq, isNotNull, ne, sql, type SQL } from 'drizzle-orm';
+import { olderThanCursor } from '../dashboard/period';
 import type { Tx } from '../db/database';
-import { readCursor, toPage } from '../db/queries';
+import { toPage } from '../db/queries';
 import { payments } from '../db/schema';
 import type { Handlers } from '../http/handler';
-import { dayAndId } from './listBills';
 import { isMoneyIn, nameOfUser, paymentColumns } from './paymentRows';
 
 interface Subtotal {
@@ -67,7 +67,7 @@ const rowColumns = {
 export const getCollections: Handlers['getCollections'] = async (ctx, { query }) => {
   const { branchId, from, to, mode, collectorId, limit } = query;
   ctx.requireBranch(branchId);
-  const after = readCursor(query.cursor, dayAndId);
+  const after = olderThanCursor(payments, query.cursor);
   const inPeriod = and(
     eq(payments.branchId, branchId),
     between(payments.day, from, to),
@@ -82,7 +82,7 @@ export const getCollections: Handlers['getCollections'] = async (ctx, { query })
           inPeriod,
           mode && (mode === 'online' ? ne(payments.mode, 'cash') : eq(payments.mode, mode)),
           collectorId ? eq(payments.collectorId, collectorId) : undefined,
-          after && sql`(${payments.day}, ${payments.id}) < (${after[0]}, ${after[1]})`,
+          after,
         ),
       )
       .orderBy(desc(payments.day), desc(payments.id))

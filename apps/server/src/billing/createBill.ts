@@ -24,7 +24,11 @@ import { chosenLines } from './rates';
 import { checkReceipts } from './receiptChecks';
 import { asReceipt, insertMovements, paidBy, postAndLoad } from './recordMoney';
 
-async function requireBillable({ tx }: Context, patientId: string, clientId: string): Promise<void> {
+async function requireBillable(
+  { tx }: Context,
+  patientId: string,
+  clientId: string,
+): Promise<void> {
   const [patientRows, clientRows] = await Promise.all([
     tx.select({ id: patients.id }).from(patients).where(eq(patients.id, patientId)),
     tx.select().from(clients).where(eq(clients.id, clientId)),

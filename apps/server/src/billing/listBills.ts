@@ -1,16 +1,12 @@
-import { fields } from '@pathlab/contract';
 import type { BillStatus } from '@pathlab/domain';
-import { and, desc, eq, gte, isNull, lte, sql, type SQL } from 'drizzle-orm';
-import { z } from 'zod';
-import { readCursor, toPage } from '../db/queries';
+import { and, eq, gte, lte, sql, type SQL } from 'drizzle-orm';
+import { NEWEST_BILL_FIRST, notCancelled, olderThanCursor } from '../dashboard/period';
+import { toPage } from '../db/queries';
 import { bills, patients } from '../db/schema';
 import type { Handlers } from '../http/handler';
 import { toPatient } from '../patients/patients';
 import { billsMatching } from './billSearch';
 import { billSummaryColumns } from './loadBill';
-
-/** The cursor of a list that runs newest first by day, then id. */
-export const dayAndId = z.tuple([fields.day, fields.id]);
 
 // Literals, so that the planner can tell that the partial index of bills with money due applies.
 const STATUS_FILTERS: Record<BillStatus | 'due', SQL> = {
@@ -23,8 +19,6 @@ const STATUS_FILTERS: Record<BillStatus | 'due', SQL> = {
 export const listBills: Handlers['listBills'] = async (ctx, { query }) => {
   const { branchId, from, to, status, limit } = query;
   ctx.requireBranch(branchId);
-  const after = readCursor(query.cursor, dayAndId);
-  const newestFirst = [desc(bills.day), desc(bills.id)];
   // Choosing the page first keeps the joins to its rows alone.
   const pageIds = ctx.tx
     .select({ id: bills.id })
@@ -35,19 +29,19 @@ export const listBills: Handlers['listBills'] = async (ctx, { query }) => {
         from ? gte(bills.day, from) : undefined,
         to ? lte(bills.day, to) : undefined,
         status && STATUS_FILTERS[status],
-        (from ?? to ?? status) ? isNull(bills.cancelledAt) : undefined,
-        after && sql`(${bills.day}, ${bills.id}) < (${after[0]}, ${after[1]})`,
+        (from ?? to ?? status) ? notCancelled : undefined,
+        olderThanCursor(bills, query.cursor),
         await billsMatching(ctx, query.q),
       ),
     )
-    .orderBy(...newestFirst)
+    .orderBy(...NEWEST_BILL_FIRST)
     .limit(limit + 1);
   const rows = await ctx.tx
     .select(billSummaryColumns)
     .from(bills)
     .innerJoin(patients, eq(patients.id, bills.patientId))
     .where(sql`${bills.id} = any(array${pageIds})`)
-    .orderBy(...newestFirst);
+    .orderBy(...NEWEST_BILL_FIRST);
   const summaries = rows.map((row) => ({ ...row, patient: toPatient(row.patient, ctx.today) }));
   return toPage(summaries, limit, ({ day, id }) => [day, id]);
 };

@@ -64,9 +64,12 @@ export const paymentHandlers = {
     // Saved before the checks, so that they no longer count the original's cash or reference.
     await insertMovements(ctx, bill, [reversal]);
     const wasReceipt = original.kind === 'receipt';
-    if (wasReceipt) await checkReceipts(ctx, { billId: bill.id, payerId: bill.payerId, day }, lines);
+    if (wasReceipt)
+      await checkReceipts(ctx, { billId: bill.id, payerId: bill.payerId, day }, lines);
 
-    const replacements = lines.map(wasReceipt ? asReceipt : asRefund).map((row) => ({ ...row, ...link }));
+    const replacements = lines
+      .map(wasReceipt ? asReceipt : asRefund)
+      .map((row) => ({ ...row, ...link }));
     const movements = [reversal, ...replacements];
     await Promise.all([
       insertMovements(ctx, bill, replacements),

@@ -1,6 +1,6 @@
 import { fields } from '@pathlab/contract';
 import type { Day } from '@pathlab/domain';
-import { and, between, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, between, desc, eq, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 import { readCursor } from '../db/queries';
 import { bills } from '../db/schema';
@@ -22,14 +22,17 @@ export const billsCountedIn = (period: Period): SQL | undefined =>
 
 export const NEWEST_BILL_FIRST = [desc(bills.day), desc(bills.id)];
 
-/** The counted bills that follow a cursor of `[day, id]`, going newest first. */
-export function billsAfterCursor(query: Period & { cursor?: string }): SQL | undefined {
-  const last = readCursor(query.cursor, z.tuple([fields.day, fields.id]));
-  if (!last) return billsCountedIn(query);
+/** The rows that follow a cursor of `[day, id]`, going newest first. */
+export function olderThanCursor(
+  table: Record<'day' | 'id', SQLWrapper>,
+  cursor: string | undefined,
+): SQL | undefined {
+  const last = readCursor(cursor, z.tuple([fields.day, fields.id]));
+  if (!last) return undefined;
   const [day, id] = last;
-  // PostgreSQL may start its index scan from the plain bound, so that moves with the cursor too.
-  return and(
-    billsCountedIn({ ...query, to: day < query.to ? day : query.to }),
-    sql`(${bills.day}, ${bills.id}) < (${day}, ${id})`,
-  );
+  // PostgreSQL may start its index scan from a plain bound, so there is one of those too.
+  return sql`${table.day} <= ${day} and (${table.day}, ${table.id}) < (${day}, ${id})`;
 }
+
+export const billsAfterCursor = (query: Period & { cursor?: string }): SQL | undefined =>
+  and(billsCountedIn(query), olderThanCursor(bills, query.cursor));

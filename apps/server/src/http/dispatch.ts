@@ -38,6 +38,12 @@ const keepable = (body: CallInput['body'] = {}): Record<string, unknown> =>
       .map(([name, value]) => [name, name === 'file' ? digest(JSON.stringify(value)) : value]),
   );
 
+/** A payment's reference could be a mistyped card number, so the audit log holds none. */
+const withoutReferences = (detail: unknown): unknown =>
+  JSON.parse(
+    JSON.stringify(detail, (name, value: unknown) => (name === 'ref' ? undefined : value)),
+  );
+
 async function runWrite(ctx: Context, { name, writeKey }: Call, input: CallInput): Promise<Answer> {
   const detail = keepable(input.body);
   const fingerprint = digest(JSON.stringify([name, input.params, { ...detail, confirm: null }]));
@@ -54,7 +60,7 @@ async function runWrite(ctx: Context, { name, writeKey }: Call, input: CallInput
       userId: ctx.caller.user.id,
       action: name,
       recordId: Object.values(input.params ?? {})[0] ?? (value as { id?: string }).id,
-      detail,
+      detail: withoutReferences(detail),
     }),
     keyed && keepReply(ctx, keyed, answer as string),
   ]);

@@ -1,7 +1,27 @@
 import type { BillChange } from '@pathlab/contract';
-import type { BillStatus, DiscountRule, ItemKind, PaymentKind, PaymentMode, ResultStage, Sex } from '@pathlab/domain';
+import type {
+  BillStatus,
+  DiscountRule,
+  ItemKind,
+  PaymentKind,
+  PaymentMode,
+  ResultStage,
+  Sex,
+} from '@pathlab/domain';
 import { sql } from 'drizzle-orm';
-import { boolean, date, index, integer, jsonb, pgTable, primaryKey, text, unique, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { catalogItems, clients } from './catalog';
 import { instant, labId, labRecord, money, ownLabOnly, refersTo, rowId } from './columns';
 import { branches, users } from './labs';
@@ -16,7 +36,9 @@ export const patients = pgTable(
     sex: text().$type<Sex>().notNull(),
     phone: text().notNull().default(''),
     /** Every word follows a space, so that a search can ask for the start of a word. */
-    searchText: text().notNull().generatedAlwaysAs(sql`' ' || lower(translate(name, '.,/-', '    ')) || ' ' || phone`),
+    searchText: text()
+      .notNull()
+      .generatedAlwaysAs(sql`' ' || lower(translate(name, '.,/-', '    ')) || ' ' || phone`),
     version: integer().notNull().default(1),
   },
   labRecord,
@@ -31,7 +53,9 @@ export const bills = pgTable(
     branchId: uuid().notNull(),
     patientId: uuid().notNull(),
     clientId: uuid(),
-    payerId: uuid().notNull().generatedAlwaysAs(sql`coalesce(client_id, patient_id)`),
+    payerId: uuid()
+      .notNull()
+      .generatedAlwaysAs(sql`coalesce(client_id, patient_id)`),
     referrer: text().notNull(),
     day: date().notNull(),
     createdAt: instant().notNull(),
@@ -58,8 +82,12 @@ export const bills = pgTable(
     unique('bills_number').on(t.labId, t.number),
     index('bills_by_day').on(t.labId, t.branchId, t.day, t.id),
     index('bills_by_patient').on(t.labId, t.patientId, t.day, t.branchId),
-    index('bills_due').on(t.labId, t.branchId, t.day, t.id, t.status).where(sql`due > 0`),
-    index('bills_with_advance').on(t.labId, t.payerId, t.branchId).where(sql`advance > 0`),
+    index('bills_due')
+      .on(t.labId, t.branchId, t.day, t.id, t.status)
+      .where(sql`due > 0`),
+    index('bills_with_advance')
+      .on(t.labId, t.payerId, t.branchId)
+      .where(sql`advance > 0`),
     refersTo('bills_branch', [t.labId, t.branchId], branches),
     refersTo('bills_patient', [t.labId, t.patientId], patients),
     refersTo('bills_client', [t.labId, t.clientId], clients),
@@ -123,7 +151,9 @@ export const payments = pgTable(
     mode: text().$type<PaymentMode>(),
     ref: text().notNull().default(''),
     /** Stored, because row security keeps a query from using an index on `upper(ref)`. */
-    refKey: text().notNull().generatedAlwaysAs(sql`upper(ref)`),
+    refKey: text()
+      .notNull()
+      .generatedAlwaysAs(sql`upper(ref)`),
     cardLast4: text().notNull().default(''),
     /** The day on which it counts. A correction counts on the original's day. */
     day: date().notNull(),
@@ -141,9 +171,15 @@ export const payments = pgTable(
     ...labRecord(t),
     index('payments_by_bill').on(t.labId, t.billId),
     index('payments_by_day').on(t.labId, t.branchId, t.day, t.id, t.mode, t.amount),
-    index('payments_in_cash').on(t.labId, t.payerId, t.day).where(sql`mode = 'cash'`),
-    index('payments_by_reference').on(t.labId, t.refKey, t.id).where(sql`ref <> ''`),
-    uniqueIndex('payments_reversed_once').on(t.labId, t.correctsId).where(sql`kind = 'reversal'`),
+    index('payments_in_cash')
+      .on(t.labId, t.payerId, t.day)
+      .where(sql`mode = 'cash'`),
+    index('payments_by_reference')
+      .on(t.labId, t.refKey, t.id)
+      .where(sql`ref <> ''`),
+    uniqueIndex('payments_reversed_once')
+      .on(t.labId, t.correctsId)
+      .where(sql`kind = 'reversal'`),
     refersTo('payments_original', [t.labId, t.correctsId], t),
     refersTo('payments_other_bill', [t.labId, t.otherBillId], bills),
     refersTo('payments_bill', [t.labId, t.billId], bills),
