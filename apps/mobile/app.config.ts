@@ -25,6 +25,7 @@ const config: ExpoConfig = {
   android: {
     package: 'app.pathlab.mobile',
     allowBackup: false,
+    permissions: ['android.permission.ACCESS_NETWORK_STATE'],
     predictiveBackGestureEnabled: false,
     adaptiveIcon: {
       backgroundColor: BRAND,
@@ -38,6 +39,7 @@ const config: ExpoConfig = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
       'android.permission.WAKE_LOCK',
+      'android.permission.ACCESS_WIFI_STATE',
     ],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
@@ -55,6 +57,8 @@ const config: ExpoConfig = {
       'expo-local-authentication',
       { faceIDPermission: 'PathLab uses Face ID to unlock the app without your password.' },
     ],
+    './plugins/withoutScannerMetrics',
+    './plugins/withHiddenRecents',
     ['expo-secure-store', { configureAndroidBackup: false }],
     [
       'expo-splash-screen',

@@ -9,7 +9,6 @@ let fileOnServer = '';
 
 export const test = base.extend<{ network: Network }, { lab: Lab }>({
   lab: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from here.
     async ({}, use) => {
       const lab = new Lab();
       await lab.reset();

@@ -4,7 +4,7 @@ import { createCipheriv, createDecipheriv, randomBytes, randomUUID } from 'node:
 export { randomUUID };
 export const getRandomBytes = (count) => Uint8Array.from(randomBytes(count));
 export const AESEncryptionKey = { import: async (bytes) => bytes };
-export const AESSealedData = { fromCombined: (base64) => Buffer.from(base64, 'base64') };
+export const AESSealedData = { fromCombined: (bytes) => Buffer.copyBytesFrom(bytes) };
 
 export async function aesEncryptAsync(bytes, key) {
   const iv = randomBytes(12);

@@ -2,6 +2,7 @@ import { hmac } from '@noble/hashes/hmac.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { toByteArray } from 'base64-js';
 import {
   aesDecryptAsync,
   aesEncryptAsync,
@@ -78,7 +79,8 @@ export async function readSlot(slot: string): Promise<Uint8Array | null> {
   const sealed = await AsyncStorage.getItem(slot);
   if (sealed === null) return null;
   try {
-    return await aesDecryptAsync(AESSealedData.fromCombined(sealed), sealing);
+    // The types allow base64 here, but Android's side of expo-crypto takes only bytes.
+    return await aesDecryptAsync(AESSealedData.fromCombined(toByteArray(sealed)), sealing);
   } catch {
     return null;
   }
