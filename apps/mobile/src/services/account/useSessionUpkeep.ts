@@ -6,6 +6,7 @@ import { useConnection, useOnline } from '@/stores/connection';
 import { useLock } from '@/stores/lock';
 import { refreshToday, useSessionStore } from '@/stores/session';
 import { refreshProfile } from '../api';
+import { wipePlainCopies } from '../pdfs/plainCopies';
 import { refreshReads } from '../reads/queryClient';
 import { checkLock } from './lock';
 import { keepSession } from './sessionLife';
@@ -47,6 +48,8 @@ export function useSessionUpkeep(): void {
 
   useEffect(followAppState, []);
   useEffect(followNetwork, []);
+  // At the start too, for what was left when the app was last killed.
+  useEffect(wipePlainCopies, [signedIn]);
 
   useEffect(() => {
     if (!inUse) return;

@@ -1,0 +1,53 @@
+import type { ReportEventKind } from '@pathlab/domain';
+import { useState, type ReactElement } from 'react';
+import { askUser, Button, Row, type IconName } from '@/components';
+import { pdfExits } from '@/services/pdfs/exits';
+import type { Pdf } from '@/services/pdfs/pdf';
+
+export const EXITS: Record<ReportEventKind, { label: string; icon: IconName }> = {
+  downloaded: { label: 'Download', icon: 'download-outline' },
+  printed: { label: 'Print', icon: 'print-outline' },
+  shared: { label: 'Share', icon: 'share-social-outline' },
+};
+
+interface Props {
+  disabled: boolean;
+  /** Clears the PDF with the server. Gives nothing if it may not leave. */
+  release: (kind: ReportEventKind) => Promise<Pdf | undefined>;
+}
+
+/** Download, Print and Share. */
+export function ExitButtons({ disabled, release }: Props): ReactElement {
+  const [underWay, setUnderWay] = useState<ReportEventKind>();
+
+  const leave = (kind: ReportEventKind): void => {
+    setUnderWay(kind);
+    release(kind)
+      .then((pdf) => pdf && pdfExits[kind](pdf))
+      .catch(({ message }: Error) => {
+        const title = `Could not ${EXITS[kind].label.toLowerCase()} this PDF`;
+        void askUser({ title, message, confirmLabel: 'OK', cancelLabel: null });
+      })
+      .finally(() => setUnderWay(undefined));
+  };
+
+  const button = (kind: ReportEventKind): ReactElement => (
+    <Button
+      grow
+      label={EXITS[kind].label}
+      icon={kind === 'shared' ? EXITS[kind].icon : undefined}
+      variant={kind === 'shared' ? 'primary' : 'secondary'}
+      busy={underWay === kind}
+      disabled={disabled || (underWay !== undefined && underWay !== kind)}
+      onPress={() => leave(kind)}
+    />
+  );
+
+  return (
+    <Row gap="sm" wrap>
+      {button('downloaded')}
+      {button('printed')}
+      {button('shared')}
+    </Row>
+  );
+}

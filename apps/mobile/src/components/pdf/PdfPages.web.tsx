@@ -1,0 +1,97 @@
+import type { PDFPageProxy } from 'pdfjs-dist';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type CSSProperties,
+  type ReactElement,
+} from 'react';
+import { LoadingState } from '@/components';
+import type { Pdf } from '@/services/pdfs/pdf';
+import { drawPage, openPdf, pagesOf, textOf } from '@/services/pdfs/pdfjs.web';
+import { space } from '@/theme';
+import type { PdfPagesProps } from './PdfPages';
+
+const MAX_PAGE_WIDTH = 820;
+const MAX_CANVAS_WIDTH = 2000;
+// Drawn finer than a plain screen shows, so that the browser's own pinch zoom stays sharp.
+const MIN_PIXEL_RATIO = 2;
+
+function Page({ page, zoom, onError }: { page: PDFPageProxy } & Omit<PdfPagesProps, 'pdf'>) {
+  const holder = useRef<HTMLDivElement>(null);
+  const [near, setNear] = useState(false);
+  const [text, setText] = useState('');
+  const fail = useEffectEvent(onError);
+
+  useEffect(() => {
+    textOf(page).then(setText, () => undefined);
+    const sheet = holder.current as HTMLDivElement;
+    const observer = new IntersectionObserver((seen) => setNear(!!seen.at(-1)?.isIntersecting), {
+      root: sheet.closest('[role=document]'),
+      rootMargin: '100%',
+    });
+    observer.observe(sheet);
+    return () => observer.disconnect();
+  }, [page]);
+
+  // A canvas takes megabytes, so only the pages near the screen have one.
+  useEffect(() => {
+    const sheet = holder.current as HTMLDivElement;
+    if (!near) return sheet.replaceChildren();
+    let current = true;
+    const pixels = sheet.clientWidth * Math.max(devicePixelRatio, MIN_PIXEL_RATIO);
+    drawPage(page, Math.min(pixels, MAX_CANVAS_WIDTH)).then(
+      (canvas) => {
+        canvas.style.cssText = 'display: block; width: 100%; height: 100%';
+        if (current) sheet.replaceChildren(canvas);
+      },
+      () => current && fail(),
+    );
+    return () => void (current = false);
+  }, [page, near, zoom]);
+
+  return (
+    <div style={styles.page}>
+      <div ref={holder} aria-hidden style={styles.sheet} />
+      <p style={styles.forScreenReaders}>{text}</p>
+    </div>
+  );
+}
+
+export function PdfPages({ pdf, zoom, onError }: PdfPagesProps): ReactElement {
+  const [shown, setShown] = useState<{ pdf: Pdf; pages: PDFPageProxy[] }>();
+  const fail = useEffectEvent(onError);
+
+  useEffect(() => {
+    let current = true;
+    const opening = openPdf(pdf.bytes);
+    opening.then(pagesOf).then(
+      (pages) => current && setShown({ pdf, pages }),
+      () => current && fail(),
+    );
+    return () => {
+      current = false;
+      opening.then((opened) => opened.destroy()).catch(() => undefined);
+    };
+  }, [pdf]);
+
+  if (shown?.pdf !== pdf) return <LoadingState />;
+  return (
+    <div role="document" aria-label={pdf.fileName} tabIndex={0} style={styles.scroller}>
+      <div style={{ ...styles.pages, width: `${zoom * 100}%`, maxWidth: MAX_PAGE_WIDTH * zoom }}>
+        {shown.pages.map((page) => (
+          <Page key={page.pageNumber} {...{ page, zoom, onError }} />
+        ))}
+      </div>
+    </div>
+  );
+}
+
+const styles = {
+  scroller: { position: 'absolute', inset: 0, overflow: 'auto' },
+  pages: { display: 'grid', gap: space.sm, padding: space.sm, margin: '0 auto', boxSizing: 'border-box' },
+  page: { position: 'relative', aspectRatio: '210 / 297', background: 'white' },
+  sheet: { position: 'absolute', inset: 0 },
+  forScreenReaders: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', clipPath: 'inset(50%)' },
+} satisfies Record<string, CSSProperties>;

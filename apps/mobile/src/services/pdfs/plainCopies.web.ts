@@ -1,0 +1,2 @@
+/** A browser reads PDFs from memory, so it leaves no file to wipe. */
+export const wipePlainCopies = (): void => undefined;
