@@ -15,3 +15,4 @@ export * from './reportStage';
 export * from './results';
 export * from './suppliers';
 export * from './reportSharing';
+export * from './billWords';

@@ -84,7 +84,12 @@ export function printPages(view: DocumentView, body: (doc: Doc) => Strip[]): Pro
     font: '',
     pdfVersion: '1.5',
     lang: 'en-IN',
-    info: { Title: heading.title, Author: stationery.labName, Creator: 'PathLab' },
+    info: {
+      Title: heading.title,
+      Author: stationery.labName,
+      Creator: 'PathLab',
+      CreationDate: new Date(heading.datedAt),
+    },
   });
   const head = header(doc, view);
   const top = letterhead ? letterhead.topMm * MM : PLAIN_MARGIN;

@@ -13,6 +13,8 @@ export type Fact = [label: string, value: string];
 
 export interface Heading {
   title: string;
+  /** When its contents last changed. As the file's date, it makes equal contents equal bytes. */
+  datedAt: string;
   /** Such as "Interim report" or "Cancelled". */
   notices: string[];
   /** Two columns of facts that tie every page to its patient. */

@@ -23,7 +23,10 @@ export function PdfPages({ pdf, zoom, onError }: PdfPagesProps): ReactElement {
   // The unencrypted file lasts only while it is on show.
   useEffect(() => {
     const writing = Promise.resolve(pdf).then(writePlainCopy);
-    writing.then(({ uri }) => setShown({ pdf, uri }), () => fail());
+    writing.then(
+      ({ uri }) => setShown({ pdf, uri }),
+      () => fail(),
+    );
     return () => void writing.then((copy) => copy.remove()).catch(() => undefined);
   }, [pdf]);
 

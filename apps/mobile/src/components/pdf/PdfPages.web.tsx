@@ -90,8 +90,20 @@ export function PdfPages({ pdf, zoom, onError }: PdfPagesProps): ReactElement {
 
 const styles = {
   scroller: { position: 'absolute', inset: 0, overflow: 'auto' },
-  pages: { display: 'grid', gap: space.sm, padding: space.sm, margin: '0 auto', boxSizing: 'border-box' },
+  pages: {
+    display: 'grid',
+    gap: space.sm,
+    padding: space.sm,
+    margin: '0 auto',
+    boxSizing: 'border-box',
+  },
   page: { position: 'relative', aspectRatio: '210 / 297', background: 'white' },
   sheet: { position: 'absolute', inset: 0 },
-  forScreenReaders: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', clipPath: 'inset(50%)' },
+  forScreenReaders: {
+    position: 'absolute',
+    width: 1,
+    height: 1,
+    overflow: 'hidden',
+    clipPath: 'inset(50%)',
+  },
 } satisfies Record<string, CSSProperties>;

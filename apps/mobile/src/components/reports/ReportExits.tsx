@@ -32,7 +32,10 @@ export function ReportExits({ report, file, letterhead }: Props): ReactElement {
       <ExitButtons
         disabled={!status.canSave || revision === undefined}
         release={async (kind) => {
-          const saved = await action.save({ params: { billId }, body: { kind, letterhead, revision } });
+          const saved = await action.save({
+            params: { billId },
+            body: { kind, letterhead, revision },
+          });
           return saved && file;
         }}
       />

@@ -18,7 +18,11 @@ export function ReportHistory({ report }: { report: Report }): ReactElement {
     : 'Not printed or shared yet';
   return (
     <>
-      <Touchable aria-label={`History: ${summary}`} onPress={() => setOpen(true)} style={styles.line}>
+      <Touchable
+        aria-label={`History: ${summary}`}
+        onPress={() => setOpen(true)}
+        style={styles.line}
+      >
         <Icon name="time-outline" size={16} color="secondary" />
         <Text variant="note" color="secondary" style={styles.summary}>
           {summary}
@@ -27,7 +31,12 @@ export function ReportHistory({ report }: { report: Report }): ReactElement {
           History
         </Text>
       </Touchable>
-      <Sheet visible={open} onClose={() => setOpen(false)} title="History" subtitle={report.billNumber}>
+      <Sheet
+        visible={open}
+        onClose={() => setOpen(false)}
+        title="History"
+        subtitle={report.billNumber}
+      >
         {!last && <EmptyState icon="time-outline" title="This report has not left the lab" />}
         {events.map((event, index) => (
           <ListRow

@@ -72,7 +72,11 @@ function OpenReport({ report, read }: { report: Report; read: Read<Report> }): R
     <>
       <SwitchRow
         label="Letterhead"
-        hint={report.hasLetterhead ? undefined : 'This lab has none. The owner can add one on the desktop.'}
+        hint={
+          report.hasLetterhead
+            ? undefined
+            : 'This lab has none. The owner can add one on the desktop.'
+        }
         value={letterhead}
         onChange={setWantsLetterhead}
         disabled={!report.hasLetterhead}

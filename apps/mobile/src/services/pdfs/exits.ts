@@ -23,7 +23,8 @@ async function handOver(pdf: Pdf, open: (uri: string) => Promise<void>): Promise
 }
 
 export const pdfExits: PdfExits = {
-  shared: (pdf) => handOver(pdf, (uri) => shareAsync(uri, { mimeType: PDF_TYPE, UTI: 'com.adobe.pdf' })),
+  shared: (pdf) =>
+    handOver(pdf, (uri) => shareAsync(uri, { mimeType: PDF_TYPE, UTI: 'com.adobe.pdf' })),
   printed: (pdf) => handOver(pdf, (uri) => printAsync({ uri })),
   downloaded: ({ bytes, fileName }) =>
     Directory.pickDirectoryAsync()

@@ -28,7 +28,10 @@ export async function openPdf(bytes: Uint8Array): Promise<PdfJs.PDFDocumentProxy
 export const pagesOf = (pdf: PdfJs.PDFDocumentProxy): Promise<PdfJs.PDFPageProxy[]> =>
   Promise.all(Array.from({ length: pdf.numPages }, (_, index) => pdf.getPage(index + 1)));
 
-export async function drawPage(page: PdfJs.PDFPageProxy, width: number): Promise<HTMLCanvasElement> {
+export async function drawPage(
+  page: PdfJs.PDFPageProxy,
+  width: number,
+): Promise<HTMLCanvasElement> {
   const viewport = page.getViewport({ scale: width / page.getViewport({ scale: 1 }).width });
   const canvas = document.createElement('canvas');
   canvas.width = viewport.width;

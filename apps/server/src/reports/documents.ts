@@ -1,0 +1,53 @@
+import { REVISION_HEADER } from '@pathlab/contract';
+import { checkShareable } from '@pathlab/domain';
+import { loadBill } from '../billing/loadBill';
+import { allowed, type Context } from '../http/context';
+import type { FileReply, Parsed } from '../http/handler';
+import { printPdf } from '../pdf/printer';
+import type { DocumentView } from '../pdf/views';
+import { loadSamples, onBill } from '../results/loadSamples';
+import { loadReport } from './loadReport';
+import { receiptContent } from './receiptView';
+import { reportContent, verifierIds } from './reportView';
+import { loadSignatories, loadStationery } from './stationery';
+
+/** A file's name shows in chats and download lists, so it holds no name of a patient or test. */
+const pdfReply = (title: string, billNumber: string, view: DocumentView): FileReply => ({
+  fileName: `${title}-${billNumber}.pdf`,
+  contentType: 'application/pdf',
+  render: () => printPdf(view),
+});
+
+export async function getReportPdf(
+  ctx: Context,
+  { params: { billId }, query }: Parsed<'getReportPdf'>,
+): Promise<FileReply> {
+  const { preview = false, letterhead = false } = query;
+  ctx.requireAccess([preview ? 'previewReports' : 'shareReports']);
+  const [report, samples] = await Promise.all([
+    loadReport(ctx, billId),
+    loadSamples(ctx, onBill(billId)),
+  ]);
+  if (!preview || report.cancelled) allowed(checkShareable(report));
+  const [stationery, signatories] = await Promise.all([
+    loadStationery(ctx, report.branchId, letterhead),
+    // A signature must never sit under a value that its owner has not verified.
+    preview ? [] : loadSignatories(ctx, verifierIds(samples)),
+  ]);
+  const content = reportContent(report, samples, preview);
+  const view: DocumentView = { kind: 'report', stationery, signatories, ...content };
+  if (preview) return pdfReply('Preview', report.billNumber, view);
+  return {
+    ...pdfReply('Report', report.billNumber, view),
+    headers: { [REVISION_HEADER]: String(report.revision) },
+  };
+}
+
+export async function getReceiptPdf(
+  ctx: Context,
+  { params }: Parsed<'getReceiptPdf'>,
+): Promise<FileReply> {
+  const bill = await loadBill(ctx, params.id);
+  const stationery = await loadStationery(ctx, bill.branchId, false);
+  return pdfReply('Receipt', bill.number, { kind: 'receipt', stationery, ...receiptContent(bill) });
+}

@@ -1,0 +1,134 @@
+import type { Sample, SampleParameter, SampleTest } from '@pathlab/contract';
+import {
+  describePatient,
+  describeTube,
+  FLAG_LABELS,
+  formatInstant,
+  isCommentLocked,
+  isVerified,
+  labDay,
+  type Instant,
+} from '@pathlab/domain';
+import type { Fact, ReportView, ResultRow, TestSection } from '../pdf/views';
+import type { StoredSample } from '../results/loadSamples';
+import type { StoredReport } from './loadReport';
+
+const TO_FOLLOW = 'To follow';
+
+const remarkRow = (name: string, value: string): ResultRow => ({
+  name,
+  value,
+  flag: '',
+  unit: '',
+  range: '',
+  remark: true,
+});
+
+function resultRow(parameter: SampleParameter, preview: boolean): ResultRow {
+  const { name, result, unit, refText: range } = parameter;
+  if (!result || !(preview || isVerified(parameter))) return remarkRow(name, TO_FOLLOW);
+  if (result.reason) return remarkRow(name, `${result.value}: ${result.reason}`);
+  const flag = result.abnormal ? FLAG_LABELS[result.flag] : '';
+  return { name, value: result.value, flag, unit, range, remark: false };
+}
+
+function rowsOf({ parameters }: SampleTest, preview: boolean): ResultRow[] {
+  const rows = parameters
+    .filter(({ optional, result }) => !optional || result)
+    .map((parameter) => resultRow(parameter, preview));
+  const nothingYet = rows.every(({ remark, value }) => remark && value === TO_FOLLOW);
+  return nothingYet && rows.length !== 1 ? [remarkRow('Results', TO_FOLLOW)] : rows;
+}
+
+const verifications = (tests: SampleTest[]): { id: string; name: string; at: Instant }[] =>
+  tests
+    .flatMap(({ parameters }) => parameters)
+    .flatMap(({ result }) =>
+      result?.verifiedBy && result.verifiedAt
+        ? [{ id: result.verifiedBy, name: result.verifiedByName ?? '', at: result.verifiedAt }]
+        : [],
+    );
+
+export const verifierIds = (samples: Sample[]): string[] => [
+  ...new Set(verifications(samples.flatMap(({ tests }) => tests)).map(({ id }) => id)),
+];
+
+function testSection(
+  test: SampleTest,
+  sample: Sample,
+  shown: { preview: boolean; collectedAt: Instant; severalVerifiers: boolean },
+): TestSection {
+  const verifiers = [...new Set(verifications([test]).map(({ name }) => name))].join(', ');
+  const details = [
+    `Specimen: ${describeTube(sample)}`,
+    sample.collectedAt !== shown.collectedAt && `Collected: ${formatInstant(sample.collectedAt)}`,
+    test.method && `Method: ${test.method}`,
+    shown.severalVerifiers && verifiers && `Verified by: ${verifiers}`,
+  ];
+  const notes: Fact[] = [];
+  // A comment is as unverified as a value until verifying locks it.
+  if (test.comment && (shown.preview || isCommentLocked(test))) {
+    notes.push(['Comment', test.comment]);
+  }
+  if (test.amendedAt) {
+    const reopened = formatInstant(test.amendedAt);
+    notes.push(['Amended', `This replaces any report of this test made before ${reopened}.`]);
+  }
+  return {
+    name: test.name,
+    details: details.filter(Boolean).join('   |   '),
+    rows: rowsOf(test, shown.preview),
+    notes,
+  };
+}
+
+/** A report's words. Only a preview shows a value that is not verified. */
+export function reportContent(
+  report: StoredReport,
+  samples: StoredSample[],
+  preview: boolean,
+): Pick<ReportView, 'heading' | 'departments'> {
+  const { patient, billedAt } = report;
+  const placed = samples
+    .flatMap((sample) => sample.tests.map((test) => ({ sample, test })))
+    .sort((a, b) => a.test.position - b.test.position);
+  const tests = placed.map(({ test }) => test);
+  const [collectedAt = billedAt] = samples.map((sample) => sample.collectedAt).sort();
+  const reportedAt = verifications(tests)
+    .map(({ at }) => at)
+    .sort()
+    .at(-1);
+  const shown = { preview, collectedAt, severalVerifiers: verifierIds(samples).length > 1 };
+  const notices = [
+    preview
+      ? 'Preview, not for the patient'
+      : report.resultStage !== 'verified' && 'Interim report',
+    tests.some(({ amendedAt }) => amendedAt) && 'Amended',
+  ];
+  return {
+    heading: {
+      title: 'Laboratory report',
+      datedAt: reportedAt ?? billedAt,
+      notices: notices.filter((notice) => notice !== false),
+      watermark: preview ? 'PREVIEW' : null,
+      identity: [
+        [
+          ['Patient', patient.name],
+          ['Age, sex', describePatient(patient, labDay(collectedAt))],
+          ['Referred by', report.referrer],
+        ],
+        [
+          ['Bill', report.billNumber],
+          ['Collected', formatInstant(collectedAt)],
+          ['Reported', reportedAt ? formatInstant(reportedAt) : 'Not yet'],
+        ],
+      ],
+    },
+    departments: [...new Set(tests.map(({ department }) => department))].map((name) => ({
+      name,
+      tests: placed
+        .filter(({ test }) => test.department === name)
+        .map(({ test, sample }) => testSection(test, sample, shown)),
+    })),
+  };
+}
