@@ -1,0 +1,84 @@
+import type { SampleParameter, SampleResult, SampleTest } from '@pathlab/contract';
+import { evaluateSample, isAbnormal, isVerified, type Evaluation } from '@pathlab/domain';
+import { sql } from 'drizzle-orm';
+import { found } from '../db/queries';
+import { requireVersion, type Context } from '../http/context';
+import { loadPreviousValues, loadSamples, onBill, withId, type StoredSample } from './loadSamples';
+
+export const parametersOf = ({ tests }: StoredSample): SampleParameter[] =>
+  tests.flatMap(({ parameters }) => parameters);
+
+/** A copy of the sample, with the result that `resultOf` gives each parameter. */
+export const withResults = (
+  sample: StoredSample,
+  resultOf: (parameter: SampleParameter) => SampleResult | null,
+): StoredSample => ({
+  ...sample,
+  tests: sample.tests.map((test) => ({
+    ...test,
+    parameters: test.parameters.map((parameter) => ({ ...parameter, result: resultOf(parameter) })),
+  })),
+});
+
+/** The sample with an evaluation's values. With none given, unverified flags follow today's masters. */
+export function evaluated(
+  { caller: { user }, now }: Context,
+  sample: StoredSample,
+  { rows }: Evaluation = evaluateSample(sample),
+): StoredSample {
+  return withResults(sample, (parameter) => {
+    const { id, result } = parameter;
+    const reading = rows.get(id)?.reading;
+    if (isVerified(parameter)) return result;
+    if (!reading) return null;
+    const same = result?.value === reading.value && result.reason === reading.reason;
+    const reentered = !same || (reading.markedAbnormal && !result.markedAbnormal);
+    return {
+      ...(reentered
+        ? { enteredBy: user.id, enteredByName: user.displayName, enteredAt: now }
+        : result),
+      ...reading,
+      abnormal: isAbnormal(reading.flag),
+      verifiedBy: null,
+      verifiedByName: null,
+      verifiedAt: null,
+    };
+  });
+}
+
+/** One sample with its previous values, or a 404 or 403. */
+export async function openSample(ctx: Context, id: string): Promise<StoredSample> {
+  const [samples, previous] = await Promise.all([
+    loadSamples(ctx, withId(id)),
+    loadPreviousValues(ctx, id),
+  ]);
+  const sample = found(samples, 'sample');
+  ctx.requireBranch(sample.branchId);
+  for (const parameter of parametersOf(sample)) {
+    parameter.previous = previous.get(parameter.id) ?? null;
+  }
+  return sample;
+}
+
+/** Every write to a sample holds its bill's lock, which also orders it against the bill's edits. */
+export async function lockSample(ctx: Context, id: string, version: number): Promise<StoredSample> {
+  await ctx.tx.execute(sql`
+    select from bills where id = (select bill_id from samples where id = ${id}) for no key update`);
+  const sample = await openSample(ctx, id);
+  requireVersion(sample, version, 'sample');
+  return sample;
+}
+
+export type BillTest = SampleTest &
+  Pick<StoredSample, 'barcode' | 'specimen' | 'timing' | 'collectedAt'>;
+
+/** A bill's tests in billed order, with all their results. The caller checks the branch. */
+export async function loadBillTests(ctx: Context, billId: string): Promise<BillTest[]> {
+  const samples = await loadSamples(ctx, onBill(billId));
+  return samples
+    .flatMap((sample) => {
+      const { tests, barcode, specimen, timing, collectedAt } = evaluated(ctx, sample);
+      return tests.map((test) => ({ ...test, barcode, specimen, timing, collectedAt }));
+    })
+    .sort((a, b) => a.position - b.position);
+}

@@ -1,0 +1,77 @@
+import type { Sample } from '@pathlab/contract';
+import { evaluateSample, isCommentLocked, type Entry } from '@pathlab/domain';
+import { sql } from 'drizzle-orm';
+import { refusalError, type Context } from '../http/context';
+import type { Parsed } from '../http/handler';
+import type { StoredSample } from './loadSamples';
+import { evaluated, lockSample } from './openSample';
+import { commitSample } from './storeSample';
+
+type Body = Parsed<'saveResults'>['body'];
+
+function enterValues(ctx: Context, sample: StoredSample, values: Body['values']): StoredSample {
+  const entries: Record<string, Entry> = Object.fromEntries(
+    values.map((entry) => [entry.parameterId, entry]),
+  );
+  const evaluation = evaluateSample(sample, entries);
+  for (const [index, entry] of values.entries()) {
+    const row = evaluation.rows.get(entry.parameterId);
+    const field = `values.${index}.parameterId`;
+    if (!row) {
+      throw refusalError({
+        code: 'parameter_unknown',
+        message: 'That parameter is not on this sample.',
+        field,
+      });
+    }
+    if (entries[entry.parameterId] !== entry) {
+      throw refusalError({
+        code: 'parameter_repeated',
+        message: `${row.parameter.name} is given twice.`,
+        field,
+      });
+    }
+    if (row.refusal) throw refusalError({ ...row.refusal, field: `values.${index}.value` });
+  }
+  ctx.ask(...[...evaluation.rows.values()].flatMap(({ question }) => question ?? []));
+  return evaluated(ctx, sample, evaluation);
+}
+
+async function saveComments(
+  ctx: Context,
+  sample: StoredSample,
+  comments: Body['comments'] = [],
+): Promise<void> {
+  for (const [index, { testId, comment: typed }] of comments.entries()) {
+    const test = sample.tests.find(({ id }) => id === testId);
+    if (!test) {
+      throw refusalError({
+        code: 'test_unknown',
+        message: 'That test is not on this sample.',
+        field: `comments.${index}.testId`,
+      });
+    }
+    const comment = typed.trim();
+    if (comment === test.comment) continue;
+    if (isCommentLocked(test)) {
+      throw refusalError({
+        code: 'result_locked',
+        message: `The comment on ${test.name} is locked with its verified results.`,
+        field: `comments.${index}.comment`,
+      });
+    }
+    test.comment = comment;
+    await ctx.tx.execute(sql`
+      update sample_tests set comment = ${comment} where sample_id = ${sample.id} and test_id = ${testId}`);
+  }
+}
+
+export async function saveResults(
+  ctx: Context,
+  { params, body }: Parsed<'saveResults'>,
+): Promise<Sample> {
+  const before = await lockSample(ctx, params.id, body.version);
+  const after = enterValues(ctx, before, body.values);
+  await saveComments(ctx, after, body.comments);
+  return commitSample(ctx, before, after, { reportChanged: false });
+}

@@ -1,0 +1,100 @@
+import type { LabApi, Sample, SampleParameter } from '@pathlab/contract';
+import type { Entry } from '@pathlab/domain';
+
+type Staff = { api: LabApi };
+type SampleRef = { id: string };
+
+/** By parameter code. Where two tests share a code, write "STOOL.COLOUR". */
+export type ValuesByCode = Record<string, string | Entry>;
+
+// Values that a formula or a total ties together, so the middle of each range would not do.
+const TYPICAL: Record<string, string> = {
+  NEUT: '60',
+  LYMPH: '30',
+  MONO: '6',
+  EOS: '3',
+  BASO: '1',
+  CHOL: '170',
+  TG: '110',
+  HDL: '55',
+  TBIL: '0.8',
+  DBIL: '0.2',
+  SG: '1.015',
+};
+
+export function parameterOf(sample: Sample, code: string): SampleParameter {
+  const match = sample.tests
+    .flatMap((test) =>
+      test.parameters.filter((it) => [it.code, `${test.code}.${it.code}`].includes(code)),
+    )
+    .at(0);
+  if (!match) throw new Error(`The sample has no parameter ${code}`);
+  return match;
+}
+
+function normalValue({
+  code,
+  kind,
+  presets,
+  templates,
+  refLow,
+  refHigh,
+  plausibleLow,
+}: SampleParameter): string {
+  if (kind === 'text') {
+    const preset = presets.find(({ flag }) => flag === 'normal') ?? presets[0];
+    return preset?.value ?? templates[0]?.text ?? 'Unremarkable';
+  }
+  const low = refLow ?? plausibleLow ?? 0;
+  return TYPICAL[code] ?? String(Number(((low + (refHigh ?? low * 1.2)) / 2).toPrecision(3)));
+}
+
+/** A plausible, normal value for each required parameter that is blank and not calculated. */
+export const normalValues = (sample: Sample): { parameterId: string; value: string }[] =>
+  sample.tests
+    .flatMap(({ parameters }) => parameters)
+    .filter(({ result, optional, calculated }) => !result && !optional && !calculated)
+    .map((parameter) => ({ parameterId: parameter.id, value: normalValue(parameter) }));
+
+export const CONFIRM_VALUES = ['critical_value', 'implausible_value'];
+
+/** Saves values on the sample's present version. `fill` makes the other blanks normal. */
+export async function enterResults(
+  { api }: Staff,
+  { id }: SampleRef,
+  byCode: ValuesByCode,
+  { fill = false, confirm = CONFIRM_VALUES } = {},
+): Promise<Sample> {
+  const sample = await api.getSample({ params: { id } });
+  const given = Object.entries(byCode).map(([code, entry]) => ({
+    parameterId: parameterOf(sample, code).id,
+    ...(typeof entry === 'string' ? { value: entry } : entry),
+  }));
+  const rest = fill
+    ? normalValues(sample).filter(
+        (it) => !given.some(({ parameterId }) => parameterId === it.parameterId),
+      )
+    : [];
+  return api.saveResults({
+    params: { id },
+    body: { version: sample.version, values: [...given, ...rest], confirm },
+  });
+}
+
+/** Completes a sample with normal values, but for those given. */
+export const fillSample = (
+  staff: Staff,
+  sample: SampleRef,
+  byCode: ValuesByCode = {},
+): Promise<Sample> => enterResults(staff, sample, byCode, { fill: true });
+
+/** Verifies the parameters named, or else all that are filled. */
+export async function verifySample(
+  { api }: Staff,
+  { id }: SampleRef,
+  codes?: string[],
+): Promise<Sample> {
+  const sample = await api.getSample({ params: { id } });
+  const parameterIds = codes?.map((code) => parameterOf(sample, code).id);
+  return api.verifyResults({ params: { id }, body: { version: sample.version, parameterIds } });
+}
