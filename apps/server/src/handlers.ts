@@ -1,12 +1,18 @@
 import { authHandlers } from './auth/handlers';
+import { billingHandlers } from './billing/handlers';
 import { booksHandlers } from './books/handlers';
 import { dashboardHandlers } from './dashboard/handlers';
 import type { Handlers } from './http/handler';
+import { patientHandlers } from './patients/handlers';
+import { resultHandlers } from './results/handlers';
 import { supplierHandlers } from './suppliers/handlers';
 
 export const handlers: Handlers = {
   ...authHandlers,
+  ...patientHandlers,
+  ...billingHandlers,
   ...dashboardHandlers,
+  ...resultHandlers,
   ...supplierHandlers,
   ...booksHandlers,
 };
