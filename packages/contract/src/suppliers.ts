@@ -17,9 +17,9 @@ import {
   writeBody,
 } from './fields';
 
-export const supplierName = requiredLine(LIMITS.nameLength, 'Enter a name.');
-export const supplierNote = line(LIMITS.noteLength);
-export const reversalReason = requiredLine(LIMITS.noteLength, 'Say why it is being reversed.');
+const supplierName = requiredLine(LIMITS.nameLength, 'Enter a name.');
+const supplierNote = line(LIMITS.noteLength);
+const reversalReason = requiredLine(LIMITS.noteLength, 'Say why it is being reversed.');
 
 const openingBalance = money
   .refine((value) => Math.abs(value) <= MAX_AMOUNT, 'This amount is too large.')

@@ -2,7 +2,7 @@ import type { PeriodVisit } from '@pathlab/contract';
 import { and, eq, isNull, lte, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { toPage } from '../db/queries';
-import { bills, patients } from '../db/schema';
+import { billLines, bills, catalogItems, patients } from '../db/schema';
 import type { Handlers } from '../http/handler';
 import { readDashboard } from './figures';
 import { billsAfterCursor, NEWEST_BILL_FIRST } from './period';
@@ -20,6 +20,12 @@ const visit = {
 };
 const keyOfVisit = ({ day, billId }: PeriodVisit): unknown => [day, billId];
 const later = alias(bills, 'later');
+
+const testNames = sql<string[]>`array(
+  select ${catalogItems.name} from ${catalogItems}
+  where ${catalogItems.id} = any(array(
+    select unnest(${billLines.testIds}) from ${billLines} where ${billLines.billId} = ${bills.id}))
+  order by 1)`;
 
 export const dashboardHandlers = {
   async getDashboard(ctx, { query }) {
@@ -55,7 +61,7 @@ export const dashboardHandlers = {
   async listPeriodTests(ctx, { query }) {
     ctx.requireBranch(query.branchId);
     const rows = await ctx.tx
-      .select({ ...visit, tests: sql<string[]>`array[]::text[]` })
+      .select({ ...visit, tests: testNames })
       .from(bills)
       .innerJoin(patients, eq(patients.id, bills.patientId))
       .where(billsAfterCursor(query))
