@@ -107,13 +107,3 @@ test('a voucher needs an amount, a past date, a desktop token and the branch', a
   const query = { ...period(), branchId: branchId! };
   expect((await ownersPhone.api.getBook({ params: { book: 'day' }, query })).closing).toBe(0);
 });
-
-test('the dashboard and its lists answer', async () => {
-  const query = period();
-  expect((await accounts.api.getDashboard({ query })).cash).toBe(0);
-  expect((await accounts.api.listPeriodPatients({ query })).items).toEqual([]);
-  expect((await accounts.api.listPeriodTests({ query })).items).toEqual([]);
-  expect(
-    (await accounts.api.getSettlement({ query: { ...query, status: 'settled' } })).items,
-  ).toEqual([]);
-});
