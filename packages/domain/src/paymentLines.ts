@@ -30,10 +30,17 @@ function passesLuhn(digits: string): boolean {
   return sum % 10 === 0;
 }
 
-const holdsCardNumber = (ref: string): boolean =>
-  (ref.replace(/[-.]/g, '').match(/\d{13,}/g) ?? []).some(
-    (digits) => digits.length <= 19 && passesLuhn(digits),
-  );
+/** Looks at every run of digit groups, since a card number may have an expiry date beside it. */
+function holdsCardNumber(typed = ''): boolean {
+  const groups = typed.match(/\d+/g) ?? [];
+  return groups.some((_, start) => {
+    let digits = '';
+    return groups.slice(start).some((group) => {
+      digits += group;
+      return digits.length >= 13 && digits.length <= 19 && passesLuhn(digits);
+    });
+  });
+}
 
 /** An RRN, the longest reference on a card slip. */
 const SLIP_REFERENCE_LENGTH = 12;
@@ -63,7 +70,7 @@ export function checkPaymentLine({ mode, amount, ...typed }: PaymentLine): Outco
   const ref = tidyReference(typed.ref);
   if (ref === '') return refuse('reference_required', MISSING_REFERENCE[mode], 'ref');
   if (mode === 'upi') return accept({ mode, amount, ref, cardLast4: '' });
-  if (holdsCardNumber(ref)) {
+  if (holdsCardNumber(typed.ref)) {
     const message = `This looks like a card number, which must never be stored. ${MISSING_REFERENCE.card}`;
     return refuse('card_number_refused', message, 'ref');
   }
