@@ -5,6 +5,7 @@ import { dashboardHandlers } from './dashboard/handlers';
 import type { Handlers } from './http/handler';
 import { patientHandlers } from './patients/handlers';
 import { resultHandlers } from './results/handlers';
+import { reportHandlers } from './reports/handlers';
 import { supplierHandlers } from './suppliers/handlers';
 
 export const handlers: Handlers = {
@@ -13,6 +14,7 @@ export const handlers: Handlers = {
   ...billingHandlers,
   ...dashboardHandlers,
   ...resultHandlers,
+  ...reportHandlers,
   ...supplierHandlers,
   ...booksHandlers,
 };
