@@ -31,12 +31,22 @@ function changeOf(
   return differs(before, after, ['value', 'reason', 'markedAbnormal']) ? 'replaced' : null;
 }
 
-const freeze = ({ name, unit, refLow, refHigh, refText }: SampleParameter): FrozenParameter => ({
+const freeze = ({
   name,
   unit,
   refLow,
   refHigh,
   refText,
+  criticalLow,
+  criticalHigh,
+}: SampleParameter): FrozenParameter => ({
+  name,
+  unit,
+  refLow,
+  refHigh,
+  refText,
+  criticalLow,
+  criticalHigh,
 });
 
 export const progressAcross = (parameters: SampleParameter[]): Progress =>

@@ -75,8 +75,8 @@ export function flagNumber({ comparator, digits }: TypedNumber, range: AppliedRa
   if (comparator.startsWith('<')) {
     if (number <= (criticalLow ?? -Infinity)) return 'critical';
     if (refLow !== null && (number < refLow || (strict && number === refLow))) return 'low';
-    const reachesBottom = refLow === null || refLow === 0;
-    return reachesBottom && refHigh !== null && number <= refHigh ? 'normal' : 'unassessed';
+    const reachesBottom = refLow === 0 || (refLow === null && refHigh !== null);
+    return reachesBottom && number <= (refHigh ?? Infinity) ? 'normal' : 'unassessed';
   }
   if (number >= (criticalHigh ?? Infinity)) return 'critical';
   if (refHigh !== null && (number > refHigh || (strict && number === refHigh))) return 'high';

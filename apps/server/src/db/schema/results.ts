@@ -1,4 +1,4 @@
-import type { Flag, ResultChange } from '@pathlab/domain';
+import type { AppliedRange, Flag, ResultChange } from '@pathlab/domain';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -84,12 +84,9 @@ export const sampleTests = pgTable(
 );
 
 /** What a verified value was judged and printed with. */
-export interface FrozenParameter {
+export interface FrozenParameter extends AppliedRange {
   name: string;
   unit: string;
-  refLow: number | null;
-  refHigh: number | null;
-  refText: string;
 }
 
 const resultColumns = {
