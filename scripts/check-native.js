@@ -1,5 +1,5 @@
 // Checks what can be checked of the phone builds without either platform's SDK.
-import { AndroidConfig } from 'expo/config-plugins.js';
+import configPlugins from 'expo/config-plugins.js';
 import assert from 'node:assert/strict';
 import { execSync } from 'node:child_process';
 import { existsSync, mkdtempSync, readFileSync, renameSync, rmSync } from 'node:fs';
@@ -26,7 +26,7 @@ const isRemoved = ({ $ }) => $['tools:node'] === 'remove';
 async function readManifest(projectFolder) {
   const path = join(projectFolder, 'src/main/AndroidManifest.xml');
   return existsSync(path)
-    ? (await AndroidConfig.Manifest.readAndroidManifestAsync(path)).manifest
+    ? (await configPlugins.AndroidConfig.Manifest.readAndroidManifestAsync(path)).manifest
     : {};
 }
 

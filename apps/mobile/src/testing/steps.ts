@@ -1,5 +1,6 @@
 import { FAKE_PASSWORD } from '@pathlab/fake';
-import { fireEvent, screen } from './app';
+import { AppState } from 'react-native';
+import { act, fireEvent, screen } from './app';
 
 export const press = async (name) =>
   fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
@@ -13,3 +14,25 @@ export async function submitSignIn(orgCode, username, password = FAKE_PASSWORD) 
   await type('Password', password);
   await press('Sign in');
 }
+
+export function setAppState(state) {
+  const listeners = AppState.addEventListener.mock.calls.filter(([event]) => event === 'change');
+  act(() => listeners.forEach(([, listener]) => listener(state)));
+}
+
+/** Moves the phone's clock, until the test ends. */
+export function shiftClock(minutes) {
+  const now = Date.now.getMockImplementation?.() ?? Date.now;
+  jest.spyOn(Date, 'now').mockImplementation(() => now() + minutes * 60_000);
+}
+
+export function leaveFor(minutes) {
+  setAppState('background');
+  shiftClock(minutes);
+  setAppState('active');
+}
+
+afterEach(() => {
+  Date.now.mockRestore?.();
+  AppState.addEventListener.mockClear();
+});

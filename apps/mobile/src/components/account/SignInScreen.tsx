@@ -66,7 +66,7 @@ export function SignInScreen(): ReactElement {
 
   return (
     <Screen>
-      <Gate title="PathLab" caption="Use the login that your lab administrator gave you.">
+      <Gate title="PathLab" caption="Your lab administrator sets up your login.">
         {ended && !errors.form && <Banner title={ended.reason} />}
         <Field
           {...bind('orgCode')}

@@ -1,16 +1,23 @@
+import { formatRecent } from '@pathlab/domain';
 import type { ComponentProps, ReactElement } from 'react';
 import { Banner, Button } from '@/components';
-import { useFormStatus, type FormHandle } from '@/services';
+import { serverInstant, useFormStatus, useToday, type FormHandle } from '@/services';
+import { useDrafts } from '@/stores/drafts';
 
 /** Goes at the top of a form. */
 export function DraftNotice({ form }: { form: FormHandle }): ReactElement | null {
   const { restored, frozen } = useFormStatus(form);
+  const today = useToday();
+  const time = useDrafts((drafts) =>
+    formatRecent(serverInstant(drafts[form.id]?.changedAt), today),
+  );
   if (!restored) return null;
   return (
     <Banner
       tone="blue"
       icon="document-text-outline"
       title="Unsaved input restored"
+      message={`Last changed ${time}`}
       actions={frozen ? [] : [{ label: 'Discard', onPress: form.discard }]}
     />
   );

@@ -6,7 +6,7 @@ import {
   type EndpointName,
 } from '@pathlab/contract';
 import { randomUUID } from 'expo-crypto';
-import { askUser } from '@/components';
+import { askUser, showToast } from '@/components';
 import { haptics } from '@/lib/haptics';
 import { useConnection } from '@/stores/connection';
 import type { FormState } from '@/stores/drafts';
@@ -57,7 +57,10 @@ async function finish(form: Saver, reply: unknown, request?: WriteRequest): Prom
 const findWrite = (key: string): Promise<unknown> => callApi('getWrite', { params: { key } });
 
 /** Asks the server what became of a save whose reply never came. Until it says, nothing is sent. */
-export async function settle(form: Saver, request?: WriteRequest): Promise<unknown> {
+export async function settle(
+  form: Saver,
+  justSent?: { request: WriteRequest; error: ApiError },
+): Promise<unknown> {
   const { unsettled, writeKey, busy } = formState(form.id) ?? {};
   if (!unsettled || !writeKey || busy) return undefined;
   updateForm(form.id, { busy: true });
@@ -67,12 +70,16 @@ export async function settle(form: Saver, request?: WriteRequest): Promise<unkno
   } catch (error) {
     const { code } = error as ApiError;
     // The request may yet arrive, so the key stays: a second try then cannot save twice.
-    if (code === 'not_found') return stop(form, { problem: NOT_ARRIVED });
+    if (code === 'not_found') {
+      return stop(form, { problem: justSent?.error.status ? justSent.error.body : NOT_ARRIVED });
+    }
     if (code !== 'forbidden') return void updateForm(form.id, { busy: false });
     const message = 'The earlier save went through, but you may no longer see it.';
     return stop(form, { values: undefined, writeKey: undefined, problem: { code, message } });
   }
-  return finish(form, reply, request);
+  await finish(form, reply, justSent?.request);
+  if (!justSent) showToast(`${form.title}: the earlier save went through`);
+  return reply;
 }
 
 /** An earlier try arrived late and took the key, and the form has been changed since. */
@@ -151,7 +158,7 @@ export async function save(form: Saver, request: WriteRequest): Promise<unknown>
     const { outcomeUnknown, code, body } = error as ApiError;
     if (outcomeUnknown) {
       updateForm(form.id, { busy: false });
-      return settle(form, request);
+      return settle(form, { request, error: error as ApiError });
     }
     if (code === 'key_reused') return resolveLateSave(form, writeKey);
     if (code === 'stale_version') {

@@ -116,7 +116,10 @@ export function useForm<Name extends EndpointName, Values extends object>(
 
   useLayoutEffect(() => {
     const state = formState(id);
-    if (state) updateForm(id, { restored: !!state.values, errors: undefined, problem: undefined });
+    if (!state) return;
+    const restored = !!state.values;
+    const conflict = restored && state.conflict;
+    updateForm(id, { restored, conflict, errors: undefined, problem: undefined });
   }, [id]);
 
   // Any answer from the server is a chance to settle a save of unknown outcome.

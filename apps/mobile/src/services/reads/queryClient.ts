@@ -4,7 +4,7 @@ import { hashKey, QueryCache, QueryClient, type QueryKey } from '@tanstack/react
 import { useSessionStore } from '@/stores/session';
 import { onSessionEnd } from '../account/sessionLife';
 import { readCache, writeCache } from '../storage/cache';
-import { fromBytes, toBytes } from '../storage/vault';
+import { emptyShelf, fromBytes, inTurn, toBytes } from '../storage/vault';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -56,6 +56,12 @@ export const queryClient = new QueryClient({
 });
 
 onSessionEnd(() => queryClient.clear());
+
+// What was read under other roles or branches may hold more than the user may now see.
+useSessionStore.subscribe(({ session }, { session: before }) => {
+  if (!session || !before || session.user === before.user) return;
+  void inTurn(() => emptyShelf('cache')).finally(() => queryClient.resetQueries());
+});
 
 /** Shows the stored copy while `load` runs, and leaves it on show if that fails. */
 export async function loadOverCopy<T>(key: QueryKey, load: () => Promise<T>): Promise<T> {

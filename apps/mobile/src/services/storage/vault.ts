@@ -79,8 +79,11 @@ export async function readSlot(slot: string): Promise<Uint8Array | null> {
   const sealed = await AsyncStorage.getItem(slot);
   if (sealed === null) return null;
   try {
-    // The types allow base64 here, but Android's side of expo-crypto takes only bytes.
-    return await aesDecryptAsync(AESSealedData.fromCombined(toByteArray(sealed)), sealing);
+    // On Android expo-crypto takes only bytes here, whatever its types say, and gives back its whole
+    // output buffer, which the cipher may have sized to hold the tag too.
+    const data = AESSealedData.fromCombined(toByteArray(sealed));
+    const bytes = await aesDecryptAsync(data, sealing);
+    return bytes.subarray(0, data.combinedSize - data.ivSize - data.tagSize);
   } catch {
     return null;
   }
