@@ -18,3 +18,8 @@ CREATE TRIGGER append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON supplier_trans
 EXECUTE FUNCTION refuse_rewrite();
 
 GRANT DELETE ON mother_lab_prices TO pathlab_app;
+
+-- Lets a year's dashboard read this index alone, which halves its time.
+CREATE INDEX bills_for_dashboard
+ON bills (lab_id, branch_id, day, patient_id, net, due, test_count, result_stage)
+WHERE cancelled_at IS NULL;
