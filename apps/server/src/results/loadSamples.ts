@@ -27,14 +27,13 @@ type TestRow = Omit<StoredSample, 'tests' | 'stage' | 'patient'> & {
   amendedAt: string | null;
 };
 
-type ParameterRow = Omit<SampleResult, 'abnormal' | 'value'> & {
+type ParameterRow = {
   sampleId: string;
   testId: string;
   id: string;
   definition: ParameterDefinition;
   frozen: FrozenParameter | null;
-  /** Null when nothing is entered, and then so is the rest of the result. */
-  value: string | null;
+  result: Omit<SampleResult, 'abnormal'> | null;
 };
 
 /** Which samples to load: a condition on `s`, the sample. */
@@ -66,14 +65,19 @@ const testsQuery = (which: SQL): SQL => sql`
   where ${which}
   order by st.position`;
 
+const ISO_INSTANT = sql.raw(`'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'`);
+
 const parametersQuery = (which: SQL): SQL => sql`
-  select s.id as "sampleId", st.test_id as "testId", slot.id,
+  select s.id as "sampleId", st.test_id as "testId", slot.id, r.frozen,
     (select definition from parameters where id = slot.id),
-    r.value, r.reason, r.flag, r.marked_abnormal as "markedAbnormal", r.frozen,
-    r.entered_by as "enteredBy", r.entered_at as "enteredAt",
-    r.verified_by as "verifiedBy", r.verified_at as "verifiedAt",
-    (select display_name from users where id = r.entered_by) as "enteredByName",
-    (select display_name from users where id = r.verified_by) as "verifiedByName"
+    case when r.value is not null then json_build_object(
+      'value', r.value, 'reason', r.reason, 'flag', r.flag, 'markedAbnormal', r.marked_abnormal,
+      'enteredBy', r.entered_by, 'verifiedBy', r.verified_by,
+      'enteredAt', to_char(r.entered_at at time zone 'UTC', ${ISO_INSTANT}),
+      'verifiedAt', to_char(r.verified_at at time zone 'UTC', ${ISO_INSTANT}),
+      'enteredByName', (select display_name from users where id = r.entered_by),
+      'verifiedByName', (select display_name from users where id = r.verified_by)
+    ) end as result
   from samples s
   join sample_tests st on st.sample_id = s.id
   cross join unnest(st.parameter_ids) with ordinality as slot (id, position)
@@ -81,26 +85,24 @@ const parametersQuery = (which: SQL): SQL => sql`
   where ${which}
   order by slot.position`;
 
+// Extends the row's own objects: spreading them into new ones took a tenth of a request.
 function toParameter(row: ParameterRow, subject: Subject): SampleParameter {
-  const { sampleId: _sampleId, id, testId, definition, frozen, value, ...result } = row;
-  return {
-    ...definition,
-    ...rangeFor(definition, subject),
-    ...frozen,
+  const { id, testId, definition, frozen, result } = row;
+  return Object.assign(definition, frozen ?? rangeFor(definition, subject), {
     id,
     testId,
     options: definition.presets.map((preset) => preset.value),
     calculated: definition.formula !== null,
-    result: value === null ? null : { ...result, value, abnormal: isAbnormal(result.flag) },
+    result: result && Object.assign(result, { abnormal: isAbnormal(result.flag) }),
     previous: null,
-  };
+  });
 }
 
 /** A voided sample has no tests, and so is never among them. */
 export async function loadSamples(ctx: Context, which: SQL): Promise<StoredSample[]> {
   const [testRows, parameterRows] = await Promise.all([
-    ctx.tx.execute<Pick<TestRow, keyof TestRow>>(testsQuery(which)),
-    ctx.tx.execute<Pick<ParameterRow, keyof ParameterRow>>(parametersQuery(which)),
+    ctx.tx.execute<TestRow>(testsQuery(which)),
+    ctx.tx.execute<ParameterRow>(parametersQuery(which)),
   ]);
   const samples = new Map<string, StoredSample>();
   for (const { test, amendedAt, patient, ...head } of testRows) {
@@ -120,9 +122,7 @@ export async function loadSamples(ctx: Context, which: SQL): Promise<StoredSampl
   return [...samples.values()];
 }
 
-/** How many earlier samples of a test are searched for a previous value. */
-const LOOK_BACK = sql.raw('10');
-
+/** Walks back through the patient's samples of each test, and stops at the first verified value. */
 export async function loadPreviousValues(
   ctx: Context,
   sampleId: string,
@@ -134,22 +134,36 @@ export async function loadPreviousValues(
     flag: Flag;
     collectedAt: string;
   }>(sql`
-    select distinct on (r.parameter_id)
-      r.parameter_id as id, r.value, r.flag, earlier.collected_at as "collectedAt"
-    from samples s
-    join bills b on b.id = s.bill_id
-    join sample_tests st on st.sample_id = s.id
-    cross join lateral (
+    with here as materialized (
+      select s.id, s.collected_at, (select patient_id from bills where id = s.bill_id)
+      from samples s where s.id = ${sampleId}
+    ), visits as materialized (
       select es.id, es.collected_at
-      from bills eb
-      join samples es on es.bill_id = eb.id
-      join sample_tests et on et.sample_id = es.id and et.test_id = st.test_id
-      where eb.patient_id = b.patient_id and es.branch_id = any(${sql.param(branchIds)})
-        and es.verified > 0 and (es.collected_at, es.id) < (s.collected_at, s.id)
-      order by es.collected_at desc limit ${LOOK_BACK}
+      from here
+      join bills b on b.patient_id = here.patient_id
+      join samples es on es.bill_id = b.id
+      where es.branch_id = any(${sql.param(branchIds)}) and es.verified > 0
+        and (es.collected_at, es.id) < (here.collected_at, here.id)
+    )
+    select previous.*
+    from sample_tests st
+    cross join lateral (
+      select array_agg(id order by collected_at desc, id desc) as ids,
+        array_agg(collected_at order by collected_at desc) as times
+      from visits
+      where (select true from sample_tests where sample_id = visits.id and test_id = st.test_id)
     ) earlier
-    join results r on r.sample_id = earlier.id and r.parameter_id = any(st.parameter_ids)
-    where s.id = ${sampleId} and r.verified_at is not null and r.reason = ''
-    order by r.parameter_id, earlier.collected_at desc, earlier.id desc`);
+    cross join unnest(st.parameter_ids) as slot (id)
+    cross join lateral (
+      select r.parameter_id as id, r.value, r.flag, visit.at as "collectedAt"
+      from unnest(earlier.ids, earlier.times) with ordinality as visit (id, at, recency)
+      cross join lateral (
+        select * from results
+        where sample_id = visit.id and parameter_id = slot.id and verified_at is not null and reason = ''
+        limit 1
+      ) r
+      order by visit.recency limit 1
+    ) previous
+    where st.sample_id = ${sampleId}`);
   return new Map(rows.map(({ id, ...previous }) => [id, previous]));
 }

@@ -16,7 +16,10 @@ export const withResults = (
   ...sample,
   tests: sample.tests.map((test) => ({
     ...test,
-    parameters: test.parameters.map((parameter) => ({ ...parameter, result: resultOf(parameter) })),
+    parameters: test.parameters.map((parameter) => {
+      const result = resultOf(parameter);
+      return result === parameter.result ? parameter : { ...parameter, result };
+    }),
   })),
 });
 
@@ -28,16 +31,20 @@ export function evaluated(
 ): StoredSample {
   return withResults(sample, (parameter) => {
     const { id, result } = parameter;
-    const reading = rows.get(id)?.reading;
+    const { reading, changed } = rows.get(id) ?? {};
     if (isVerified(parameter)) return result;
     if (!reading) return null;
+    if (!changed && reading.flag === result?.flag) return result;
     const same = result?.value === reading.value && result.reason === reading.reason;
     const reentered = !same || (reading.markedAbnormal && !result.markedAbnormal);
     return {
-      ...(reentered
-        ? { enteredBy: user.id, enteredByName: user.displayName, enteredAt: now }
-        : result),
-      ...reading,
+      value: reading.value,
+      reason: reading.reason,
+      flag: reading.flag,
+      markedAbnormal: reading.markedAbnormal,
+      enteredBy: reentered ? user.id : result.enteredBy,
+      enteredByName: reentered ? user.displayName : result.enteredByName,
+      enteredAt: reentered ? now : result.enteredAt,
       abnormal: isAbnormal(reading.flag),
       verifiedBy: null,
       verifiedByName: null,
