@@ -6,12 +6,14 @@ import type { Handlers } from './http/handler';
 import { patientHandlers } from './patients/handlers';
 import { resultHandlers } from './results/handlers';
 import { reportHandlers } from './reports/handlers';
+import { masterHandlers } from './masters/handlers';
 import { supplierHandlers } from './suppliers/handlers';
 
 export const handlers: Handlers = {
   ...authHandlers,
   ...patientHandlers,
   ...billingHandlers,
+  ...masterHandlers,
   ...dashboardHandlers,
   ...resultHandlers,
   ...reportHandlers,

@@ -8,10 +8,14 @@ import { booksEndpoints } from './books';
 import { dashboardEndpoints } from './dashboard';
 import { reportEndpoints } from './reports';
 import { supplierEndpoints } from './suppliers';
+import { desktopEndpoints } from './desktop';
+import { masterSheetEndpoints } from './masterSheets';
 
 /** The whole API. The server's routes, the client and OpenAPI are all made from this table. */
 export const endpoints = {
   ...authEndpoints,
+  ...desktopEndpoints,
+  ...masterSheetEndpoints,
   ...billEndpoints,
   ...patientEndpoints,
   ...paymentEndpoints,

@@ -22,6 +22,14 @@ export const ERROR_STATUS = {
 } as const;
 export type ErrorCode = keyof typeof ERROR_STATUS;
 
+/** What is wrong in an imported file. `row` counts from 1, as a spreadsheet does. */
+const sheetProblem = z.object({
+  row: z.int(),
+  column: z.string().optional(),
+  message: z.string(),
+});
+export type SheetProblem = z.infer<typeof sheetProblem>;
+
 export const errorBody = z.object({
   code: z.string(),
   message: z.string(),
@@ -29,6 +37,7 @@ export const errorBody = z.object({
   /** With needs_confirmation: the codes to send back, and the question behind each. */
   confirm: z.array(z.string()).optional(),
   questions: z.array(z.object({ code: z.string(), message: z.string() })).optional(),
+  problems: z.array(sheetProblem).optional(),
 });
 export type ErrorBody = z.infer<typeof errorBody>;
 

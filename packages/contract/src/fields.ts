@@ -20,6 +20,10 @@ export const LIMITS = {
   failedSignIns: 10,
   signInPauseMinutes: 15,
   sessionDays: 14,
+  importMegabytes: 5,
+  importRows: 50_000,
+  /** An XLSX file, once unpacked. */
+  workbookMegabytes: 32,
   imageMegapixels: 40,
   waitingPdfs: 100,
 } as const;

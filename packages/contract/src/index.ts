@@ -1,10 +1,12 @@
 export * from './auth';
 export * from './client';
+export * from './desktop';
 export * from './endpoint';
 export * from './endpoints';
 export * from './errors';
 export * as fields from './fields';
 export { LIMITS } from './fields';
+export * from './masterSheets';
 export * from './bills';
 export * from './patients';
 export * from './payments';

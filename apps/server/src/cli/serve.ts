@@ -1,5 +1,4 @@
 import { sql } from 'drizzle-orm';
-import { isIP } from 'node:net';
 import type { Config } from '../config';
 import { createDatabase, transact } from '../db/database';
 import type { Driver } from '../db/driver';
@@ -8,14 +7,13 @@ import { connectPostgres } from '../db/postgres';
 import { DEMO_PASSWORD, DEMO_USERNAMES, seedDemoLabs } from '../demo/labs';
 import { buildServer } from '../http/server';
 import type { Services } from '../services';
+import { isLoopback } from './loopback';
+import { migrateOrExplain } from './operate';
 
 const servicesOn = (driver: Driver): Services => ({
   db: createDatabase(driver),
   clock: () => new Date(),
 });
-
-const isLoopback = (host: string): boolean =>
-  host === 'localhost' || host === '::1' || (isIP(host) === 4 && host.startsWith('127.'));
 
 async function fillWithDemo(driver: Driver): Promise<void> {
   console.log('Making the demo labs…');
@@ -41,19 +39,23 @@ async function ensureDemo(driver: Driver): Promise<void> {
   if (labs.length === 0) await fillWithDemo(driver);
 }
 
+/** Real labs may be served beyond this machine only over TLS, ours or a proxy's. */
+export function requireEncryption(config: Config): void {
+  const encrypted = config.PATHLAB_TLS_CERT ?? config.PATHLAB_TRUST_PROXY;
+  if (config.DATABASE_URL === undefined || isLoopback(config.HOST) || encrypted) return;
+  throw new Error(
+    `Listening on ${config.HOST} would send patients' data unencrypted. Set PATHLAB_TLS_CERT and PATHLAB_TLS_KEY, or name the proxy that ends TLS in PATHLAB_TRUST_PROXY.`,
+  );
+}
+
 export async function serve(config: Config, options: { demo?: boolean }): Promise<void> {
   const { DATABASE_URL: url, HOST: host, PORT: port } = config;
   const demo = url === undefined || options.demo === true;
-  const encrypted = config.PATHLAB_TLS_CERT ?? config.PATHLAB_TRUST_PROXY;
-  if (url !== undefined && !isLoopback(host) && encrypted === undefined) {
-    throw new Error(
-      `Listening on ${host} would send patients' data unencrypted. Set PATHLAB_TLS_CERT and PATHLAB_TLS_KEY, or name the proxy that ends TLS in PATHLAB_TRUST_PROXY.`,
-    );
-  }
+  requireEncryption(config);
 
   const driver = url ? connectPostgres(url) : await openDemoFolder(config.PATHLAB_DATA);
   try {
-    await migrate(driver);
+    await migrateOrExplain(driver);
     if (demo) await ensureDemo(driver);
     const app = await buildServer(servicesOn(driver), config);
     const address = await app.listen({ host, port });

@@ -23,6 +23,10 @@ export const total = (amount: SQLWrapper): SQL<Paise> => sql`coalesce(sum(${amou
 export const isAnyOf = (column: SQLWrapper, values: readonly string[]): SQL =>
   sql`${column} = any(${sql.param(values)})`;
 
+/** Any number of rows as one parameter. Follow it with `as name (column type, …)`. */
+export const recordsOf = (rows: object[]): SQL =>
+  sql`jsonb_to_recordset(${JSON.stringify(rows)}::text::jsonb)`;
+
 /** Takes the next `count` numbers of a series, and gives the first. */
 export async function takeNumbers(tx: Tx, series: string, count = 1): Promise<number> {
   const rows = await tx

@@ -1,6 +1,7 @@
 import { checkTestDefinition, keepsMeaning, type TestDefinition } from '@pathlab/domain';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Tx } from '../db/database';
+import { isAnyOf, recordsOf } from '../db/queries';
 import { parameters, tests } from '../db/schema';
 import { newId } from '../db/schema/columns';
 import { allowed } from '../http/context';
@@ -21,37 +22,46 @@ export async function loadTestDefinitions(tx: Tx): Promise<Map<string, TestDefin
 }
 
 /**
- * Creates or replaces the definition of a catalogue item. Parameters are matched by code. One that
- * is left out, or whose values would change meaning, is deactivated and stays on earlier samples.
+ * Creates or replaces the definitions of catalogue items, by id. Parameters are matched by code. One
+ * that is left out, or whose values would change meaning, is deactivated and stays on earlier samples.
  */
-export async function saveTestDefinition(
+export async function saveTestDefinitions(
   tx: Tx,
-  testId: string,
-  test: TestDefinition,
+  definitions: Map<string, TestDefinition>,
 ): Promise<void> {
-  const { parameters: wanted, ...details } = allowed(checkTestDefinition(test));
-  await tx
-    .insert(tests)
-    .values({ ...details, id: testId })
-    .onConflictDoUpdate({ target: [tests.labId, tests.id], set: details });
-  const earlier = await tx
+  const given = [...definitions].map(([id, test]) => ({
+    ...allowed(checkTestDefinition(test)),
+    id,
+  }));
+  const details = given.map((test) => ({ ...test, parameters: undefined }));
+  await tx.execute(sql`
+    insert into tests (id, department, specimen, timing, method, fill_normal, needs_review)
+    select * from ${recordsOf(details)} as given (id uuid, department text, specimen text,
+      timing text, method text, "fillNormal" boolean, "needsReview" boolean)
+    on conflict (lab_id, id) do update
+    set department = excluded.department, specimen = excluded.specimen, timing = excluded.timing,
+      method = excluded.method, fill_normal = excluded.fill_normal,
+      needs_review = excluded.needs_review`);
+  const deactivated = await tx
     .update(parameters)
     .set({ active: false })
-    .where(and(eq(parameters.testId, testId), eq(parameters.active, true)))
+    .where(and(isAnyOf(parameters.testId, [...definitions.keys()]), eq(parameters.active, true)))
     .returning();
-  if (wanted.length === 0) return;
+  const earlier = new Map(deactivated.map((row) => [row.testId + row.definition.code, row]));
 
-  const rows = wanted.map((definition, position) => {
-    const same = earlier.find(
-      (row) => row.definition.code === definition.code && keepsMeaning(row.definition, definition),
-    );
-    return { id: same?.id ?? newId(), position, definition };
-  });
+  const rows = given.flatMap(({ id: testId, parameters: wanted }) =>
+    wanted.map((definition, position) => {
+      const old = earlier.get(testId + definition.code);
+      const id = old && keepsMeaning(old.definition, definition) ? old.id : newId();
+      return { id, testId, position, definition };
+    }),
+  );
   await tx.execute(sql`
     insert into parameters (id, test_id, position, definition)
-    select id, ${testId}, position, definition
-    from jsonb_to_recordset(${JSON.stringify(rows)}::text::jsonb)
-      as given (id uuid, position int, definition jsonb)
+    select * from ${recordsOf(rows)} as given (id uuid, "testId" uuid, position int, definition jsonb)
     on conflict (lab_id, id) do update
     set active = true, position = excluded.position, definition = excluded.definition`);
 }
+
+export const saveTestDefinition = (tx: Tx, testId: string, test: TestDefinition): Promise<void> =>
+  saveTestDefinitions(tx, new Map([[testId, test]]));

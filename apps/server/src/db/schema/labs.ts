@@ -1,3 +1,4 @@
+import type { LabPlan } from '@pathlab/contract';
 import type { Role } from '@pathlab/domain';
 import {
   boolean,
@@ -17,7 +18,7 @@ export const labs = pgTable(
     id: uuid().primaryKey(),
     code: text().notNull().unique(),
     name: text().notNull(),
-    plan: text().$type<'trial' | 'cloud'>().notNull(),
+    plan: text().$type<LabPlan>().notNull(),
     mobileAddon: boolean().notNull(),
     demo: boolean().notNull(),
     address: text().notNull().default(''),

@@ -1,0 +1,153 @@
+// How each sort of cell is read as people type it, and written so that it reads back the same.
+import { fields, LIMITS } from '@pathlab/contract';
+import {
+  accept,
+  AGE_UNITS,
+  formatAge,
+  GROUPED_DIGITS,
+  parseRupees,
+  plainRupees,
+  refuse,
+  type Age,
+  type Outcome,
+  type Paise,
+  type Refused,
+} from '@pathlab/domain';
+import type { z } from 'zod';
+
+/** With neither `blank` nor `initial`, a column must be filled. */
+export interface Column<T> {
+  read(text: string): Outcome<T>;
+  write(value: T): string;
+  /** Other headings that labs give it. */
+  aliases?: string[];
+  /** What an empty cell means. */
+  blank?: T;
+  /** What a new record gets. An empty cell leaves an existing record as it is. */
+  initial?: T;
+}
+
+export type Columns<Row> = { [Name in keyof Row]: Column<Row[Name]> };
+
+const CODE_LENGTH = 30;
+const MAX_LIST_LENGTH = 200;
+
+export const unreadable = (message: string): Refused => refuse('cell_invalid', message);
+
+/** For comparing headings and fixed words, whatever their case, spacing and punctuation. */
+export const bare = (text: string): string => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+
+function textColumn(schema: z.ZodString): Column<string> {
+  return {
+    read(text) {
+      const { data, error } = schema.safeParse(text);
+      return error ? unreadable(error.issues[0]?.message ?? '') : accept(data);
+    },
+    write: (value) => value,
+  };
+}
+
+export const line = textColumn(fields.line(LIMITS.nameLength));
+export const optionalLine = { ...line, blank: '' };
+export const paragraphs = (max: number): Column<string> => textColumn(fields.freeText(max));
+
+export const code = textColumn(
+  fields
+    .line(CODE_LENGTH)
+    .toUpperCase()
+    .regex(/^[^,;|]*$/, 'A code cannot hold a comma, a semicolon or a bar.'),
+);
+
+export const itemCode = { ...code, aliases: ['test code', 'item code'] };
+
+export const itemName = {
+  ...line,
+  aliases: ['test name', 'name of test', 'test', 'item name', 'investigation', 'particulars'],
+};
+
+export const rupees: Column<Paise> = {
+  read: parseRupees,
+  write: (amount) => plainRupees(amount),
+  aliases: ['rate', 'mrp', 'amount', 'charge', 'charges', 'fee', 'walk-in price', 'walk-in rate'],
+};
+
+/** The same column, in which an empty cell means none. */
+export const orNone = <T>(column: Column<T>): Column<T | null> => ({
+  aliases: column.aliases,
+  read: column.read,
+  write: (value) => (value === null ? '' : column.write(value)),
+  blank: null,
+});
+
+function listOf(entry: Column<string>, separators: RegExp, joiner: string): Column<string[]> {
+  return {
+    read(text) {
+      const typed = text.split(separators).filter((part) => part.trim());
+      if (typed.length === 0) return unreadable('The list is empty.');
+      if (typed.length > MAX_LIST_LENGTH) return unreadable(`List at most ${MAX_LIST_LENGTH}.`);
+      const read = typed.map((part) => entry.read(part));
+      const refused = read.find((outcome) => !outcome.ok);
+      return refused ?? accept(read.flatMap((outcome) => (outcome.ok ? [outcome.value] : [])));
+    },
+    write: (values) => values.join(joiner),
+  };
+}
+
+export const codeList = listOf(code, /[,;|\n]/, ', ');
+export const spellingList = listOf(line, /[|\n]/, ' | ');
+
+/** Each choice is a value, then the words for it. The first word is the one written. */
+export function wordFor<T>(...choices: [value: T, word: string, ...others: string[]][]): Column<T> {
+  const offered = choices.map(([, word]) => word).filter(Boolean);
+  return {
+    read(text) {
+      const typed = bare(text) || text;
+      const choice = choices.find(([, ...words]) => words.some((word) => bare(word) === typed));
+      return choice ? accept(choice[0]) : unreadable(`Use one of: ${offered.join(', ')}.`);
+    },
+    write: (value) => choices.find(([known]) => known === value)?.[1] ?? '',
+  };
+}
+
+export const oneOf = <T extends string>(values: readonly T[]): Column<T> =>
+  wordFor(...values.map((value): [T, string] => [value, value]));
+
+const yesOrNo = wordFor([true, 'yes', 'y', 'true', '1'], [false, 'no', 'n', 'false', '0']);
+export const flagged = { ...yesOrNo, blank: false };
+export const active = { ...yesOrNo, initial: true };
+
+const NO_LIMIT = /^([-–—]|[-+]?(inf|infinity|∞)|n\/?a)$/i;
+const DECIMAL = new RegExp(`^[-+]?(${GROUPED_DIGITS}(\\.\\d*)?|\\.\\d+)$`);
+const LARGEST_LIMIT = 1e12;
+const PLAIN = new Intl.NumberFormat('en', { useGrouping: false, maximumSignificantDigits: 21 });
+
+export const limit = orNone<number | null>({
+  read(text) {
+    const typed = text.trim().replace('−', '-');
+    if (NO_LIMIT.test(typed)) return accept(null);
+    if (!DECIMAL.test(typed)) {
+      return unreadable('Give one number without its unit, such as 5.5 or 1,50,000.');
+    }
+    // Adding 0 turns -0 into 0.
+    const value = Number(typed.replaceAll(',', '')) + 0;
+    return Math.abs(value) < LARGEST_LIMIT ? accept(value) : unreadable('This is too large.');
+  },
+  write: (value) => PLAIN.format(value ?? 0),
+});
+
+const AGE = /^(\d{1,5})(?:\.0+)?\s*(y|yrs?|years?|m|mo|months?|d|days?)?$/i;
+const OLDEST: Record<Age['unit'], number> = { year: 200, month: 2400, day: 73_050 };
+
+/** A bare number is years. */
+export const age = orNone<Age | null>({
+  read(text) {
+    if (NO_LIMIT.test(text.trim())) return accept(null);
+    const [, count, typedUnit = 'y'] = AGE.exec(text.trim()) ?? [];
+    const unit = AGE_UNITS.find((name) => name[0] === typedUnit[0]?.toLowerCase());
+    if (!count || !unit) return unreadable('Give a whole age, such as 18 years or 28 days.');
+    return Number(count) > OLDEST[unit]
+      ? unreadable('Nobody is this old. Name the unit, such as 365 days.')
+      : accept({ count: Number(count), unit });
+  },
+  write: (value) => (value ? formatAge(value) : ''),
+});

@@ -1,0 +1,93 @@
+import { z } from 'zod';
+import type { EndpointTable } from './endpoint';
+import { LIMITS, line, writeBody } from './fields';
+
+/** In an order in which each refers only to those before it. */
+export const MASTER_KINDS = [
+  'tests',
+  'parameters',
+  'ranges',
+  'presets',
+  'templates',
+  'panels',
+  'packages',
+  'prices',
+  'clients',
+  'rates',
+  'mother-lab-prices',
+] as const;
+export type MasterKind = (typeof MASTER_KINDS)[number];
+
+export const SHEET_FORMATS = ['csv', 'xlsx'] as const;
+export type SheetFormat = (typeof SHEET_FORMATS)[number];
+
+const change = z.object({
+  action: z.enum(['added', 'changed', 'removed']),
+  /** Such as "CBC / HB". */
+  record: z.string(),
+  cells: z.array(z.object({ column: z.string(), from: z.string(), to: z.string() })),
+});
+export type MasterChange = z.output<typeof change>;
+
+const importSummary = z.object({
+  rows: z.int(),
+  added: z.int(),
+  changed: z.int(),
+  removed: z.int(),
+  changes: z.array(change),
+  notes: z.array(z.string()),
+});
+export type ImportSummary = z.output<typeof importSummary>;
+
+const kindParams = z.object({ kind: z.enum(MASTER_KINDS) });
+const codes = z.object({ codes: z.array(z.string()) });
+const access = ['editMasters'] as const;
+
+export const masterSheetEndpoints = {
+  importMasters: {
+    method: 'POST',
+    path: '/desktop/masters/:kind',
+    summary: 'Import a CSV or XLSX file, all or nothing; a refusal lists its `problems`',
+    access,
+    upload: true,
+    params: kindParams,
+    body: writeBody({
+      file: z.base64('Send the file in Base64.'),
+      sheet: line(LIMITS.nameLength).optional().describe('Which sheet of a workbook to read'),
+      dryRun: z.boolean().optional().describe('Only say what would change'),
+    }),
+    reply: importSummary,
+  },
+  exportMasters: {
+    method: 'GET',
+    path: '/desktop/masters/:kind',
+    summary: 'A CSV or XLSX file that imports back unchanged',
+    access,
+    params: kindParams,
+    query: z.object({ format: z.enum(SHEET_FORMATS).default('csv') }),
+    reply: 'file',
+  },
+  addStarterCatalog: {
+    method: 'POST',
+    path: '/desktop/starter-catalog',
+    summary: 'Add the starter tests, panels and packages whose codes the lab lacks',
+    access,
+    body: writeBody({}),
+    reply: codes,
+  },
+  listUnreviewedTests: {
+    method: 'GET',
+    path: '/desktop/range-reviews',
+    summary: "The tests whose ranges and presets await the pathologist's review",
+    access,
+    reply: codes,
+  },
+  markRangesReviewed: {
+    method: 'POST',
+    path: '/desktop/range-reviews',
+    summary: "Record that the pathologist has reviewed these tests' ranges and presets",
+    access,
+    body: writeBody({ codes: z.array(line(LIMITS.nameLength)).max(LIMITS.importRows) }),
+    reply: codes,
+  },
+} as const satisfies EndpointTable;
