@@ -1,8 +1,9 @@
-import type { ApiRequest } from '@pathlab/contract';
+import type { ApiRequest, LabApi, Sample } from '@pathlab/contract';
 import {
   formatRupees,
   labDay,
   MANUAL_VOUCHER_KINDS,
+  matchKey,
   MONEY_ACCOUNTS,
   parseRupees,
   type Paise,
@@ -24,6 +25,43 @@ function rupees(typed: string): Paise {
   const amount = parseRupees(typed);
   if (!amount.ok) throw new InvalidArgumentError(amount.refusal.message);
   return amount.value;
+}
+
+const verifiedCodes = ({ tests }: Sample): Map<string, string> =>
+  new Map(
+    tests.flatMap((test) =>
+      test.parameters
+        .filter(({ result }) => result?.verifiedAt)
+        .map(({ id, code }) => [id, `${test.code}/${code}`]),
+    ),
+  );
+
+/** Each name is a test's code, or TEST/PARAMETER. */
+const idsNamed = (verified: Map<string, string>, names: string[]): string[] =>
+  names.flatMap((name) => {
+    const named = [...verified].filter(([, code]) =>
+      matchKey(`${code}/`).startsWith(matchKey(`${name}/`)),
+    );
+    if (named.length > 0) return named.map(([id]) => id);
+    const choices = [...verified.values()].join(', ') || 'nothing';
+    throw new Error(`${name} is not verified on this sample. Verified: ${choices}.`);
+  });
+
+async function reopen(
+  api: LabApi,
+  barcode: string,
+  names: string[],
+  reason: string,
+): Promise<void> {
+  const params = { id: (await api.lookUpSample({ query: { barcode } })).id };
+  const sample = await api.getSample({ params });
+  const before = verifiedCodes(sample);
+  const parameterIds = names.length > 0 ? idsNamed(before, names) : undefined;
+  const body = { version: sample.version, parameterIds, reason };
+  const after = verifiedCodes(await api.reopenResults({ params, body }));
+  const reopened = [...before].filter(([id]) => !after.has(id)).map(([, code]) => code);
+  console.log(`Reopened for ${sample.patient.name}, ${sample.billNumber}: ${reopened.join(', ')}.`);
+  console.log('Correct and verify in the app. The report then says "Amended".');
 }
 
 export function addRecordCommands(admin: Command): void {
@@ -54,5 +92,16 @@ export function addRecordCommands(admin: Command): void {
         const { voucherNo } = await api.postVoucher({ body });
         console.log(`Posted ${formatRupees(entry.amount)} on ${body.date} as ${voucherNo}.`);
       }),
+    );
+
+  addCommand(
+    admin,
+    'reopen <barcode> [results...]',
+    "Unlock a tube's verified results, signed in as a pathologist: all, or each TEST or TEST/PARAMETER named",
+    'pathlab admin reopen 7123450019 CBC/HB --user meera --reason "Typing mistake"',
+  )
+    .requiredOption('--reason <text>', "kept in the result's history")
+    .action((barcode: string, names: string[], { reason }: { reason: string }) =>
+      asAdmin(admin, (api) => reopen(api, barcode, names, reason)),
     );
 }

@@ -151,3 +151,12 @@ export const age = orNone<Age | null>({
   },
   write: (value) => (value ? formatAge(value) : ''),
 });
+
+/** From 0 is from birth, which a range keeps as no age at all. */
+export const startingAge: Column<Age | null> = {
+  ...age,
+  read(text) {
+    const read = age.read(text);
+    return read.ok && read.value?.count === 0 ? accept(null) : read;
+  },
+};

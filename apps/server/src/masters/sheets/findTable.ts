@@ -71,7 +71,10 @@ export async function findTable<Row>(
   sheetName?: string,
 ): Promise<Table<Row>> {
   if (bytes.length > LIMITS.importMegabytes * 2 ** 20) {
-    throw fileRefusal('file_too_large', `A file is at most ${LIMITS.importMegabytes} MB. Split it.`);
+    throw fileRefusal(
+      'file_too_large',
+      `A file is at most ${LIMITS.importMegabytes} MB. Split it.`,
+    );
   }
   const table =
     bytes.toString('latin1', 0, ZIP_START.length) === ZIP_START

@@ -93,7 +93,11 @@ function listSheet<List extends ListName>(list: List, spec: ListSpec<List>): She
     rowsOf: (catalog) =>
       testsOf(catalog).flatMap((test) =>
         test.definition.parameters.flatMap((parameter) =>
-          parameter[list].map((entry) => ({ test: test.code, parameter: parameter.code, ...entry })),
+          parameter[list].map((entry) => ({
+            test: test.code,
+            parameter: parameter.code,
+            ...entry,
+          })),
         ),
       ) as Row[],
     apply(catalog, lines, report) {
@@ -126,7 +130,7 @@ export const ranges = listSheet('ranges', {
       blank: null,
       aliases: ['gender'],
     },
-    fromAge: { ...column.age, aliases: ['age from', 'min age'] },
+    fromAge: { ...column.startingAge, aliases: ['age from', 'min age'] },
     belowAge: { ...column.age, aliases: ['age below', 'under age'] },
     low: { ...column.limit, aliases: ['min', 'lower limit', 'ref low'] },
     high: { ...column.limit, aliases: ['max', 'upper limit', 'ref high'] },
