@@ -24,7 +24,7 @@ const rowsFor = async (kind: 'ranges' | 'parameters', test: string) =>
   (await exported(owner, kind)).filter((row) => row.test === test);
 
 async function pricesFor(clientCode?: string) {
-  const clients = await owner.api.listClients({ query: {} });
+  const clients = await owner.api.listClients({});
   const clientId = clients.items.find(({ code }) => code === clientCode)?.id;
   const { items } = await owner.api.getCatalog({ query: { clientId } });
   return Object.fromEntries(items.map(({ code, price }) => [code, price]));
@@ -200,11 +200,13 @@ describe('ranges', () => {
     ]);
   });
 
-  it.each(['5,5', '13-17', '<200', '1e3', '12 mg'])('refuse %s as a limit', async (typed) => {
-    const file = `test;parameter;high\nTSH;TSH;${typed}`;
-    expect(await problemsOf(upload(owner, 'ranges', file))).toEqual([
-      [2, 'high', expect.stringContaining('Give one number')],
-    ]);
+  it('take nothing but one plain number as a limit', async () => {
+    for (const typed of ['5,5', '13-17', '<200', '1e3', '12 mg']) {
+      const file = `test;parameter;high\nTSH;TSH;${typed}`;
+      expect(await problemsOf(upload(owner, 'ranges', file)), typed).toEqual([
+        [2, 'high', expect.stringContaining('Give one number')],
+      ]);
+    }
   });
 
   it('read grouped digits, long floats and Infinity, and replace the old list after a yes', async () => {

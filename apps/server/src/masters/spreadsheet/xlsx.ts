@@ -82,9 +82,12 @@ export async function readXlsx(bytes: Buffer): Promise<Grid[]> {
   }
 }
 
+// In a workbook _x000A_ stands for a character, and the writer does not escape it.
+const literal = (text: string): string => text.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_');
+
 /** Every cell is text, so that Excel keeps 007 and 1:80 as they are, also when they are edited. */
 export const writeXlsx = (rows: string[][], sheet: string): Promise<Uint8Array> =>
   writeWorkbook(
-    rows.map((row) => row.map((value) => ({ value, type: String, format: '@' }))),
+    rows.map((row) => row.map((text) => ({ value: literal(text), type: String, format: '@' }))),
     { sheet, stickyRowsCount: 1 },
   ).toBuffer();
