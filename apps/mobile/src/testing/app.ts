@@ -48,10 +48,15 @@ export async function launchApp(url = '/') {
   return app;
 }
 
-/** Opens the app at `url`, signed in as one of a demo lab's users. */
-export async function renderApp(username, url = '/', orgCode = 'DEMO') {
+/** Signs the app in without drawing it. */
+export async function startSession(username, orgCode = 'DEMO') {
   await kill();
   await signIn(FAKE_ADDRESS, { orgCode, username, password: FAKE_PASSWORD });
+}
+
+/** Opens the app at `url`, signed in as one of a demo lab's users. */
+export async function renderApp(username, url = '/', orgCode = 'DEMO') {
+  await startSession(username, orgCode);
   return launchApp(url);
 }
 
