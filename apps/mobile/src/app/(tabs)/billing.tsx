@@ -1,0 +1,1 @@
+export { BillingScreen as default } from '@/components/billing/list/BillingScreen';

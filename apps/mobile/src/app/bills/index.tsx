@@ -1,0 +1,1 @@
+export { PeriodBillsScreen as default } from '@/components/billing/list/PeriodBillsScreen';

@@ -1,0 +1,1 @@
+export { NewBillScreen as default } from '@/components/billing/new/NewBillScreen';

@@ -1,0 +1,99 @@
+import type { ApiReply, PricedItem } from '@pathlab/contract';
+import {
+  coveringLine,
+  ITEM_KINDS,
+  lineOfItem,
+  type BillLine,
+  type ItemKind,
+} from '@pathlab/domain';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip, ChipRow, EmptyState, SectionLabel, Text } from '@/components';
+import { space } from '@/theme';
+import { ItemRow } from './ItemRow';
+import { ItemTiles } from './ItemTiles';
+import { findItems, KIND_LABELS } from './itemWords';
+import { hasItem, repriced } from './quote';
+
+const TILES = 6;
+/** A catalogue can hold thousands. Past this many, searching is quicker than scrolling. */
+const ROWS = 60;
+
+type Shelf = ItemKind | 'all' | 'chosen';
+
+interface Props {
+  catalog: ApiReply<'getCatalog'>;
+  search: string;
+  chosen: readonly BillLine[];
+  onToggle: (line: BillLine) => void;
+}
+
+/** The catalogue as things to tick: the often-billed first, then everything. */
+export function ItemPicker({ catalog, search, chosen, onToggle }: Props): ReactElement {
+  const [shelf, setShelf] = useState<Shelf>('all');
+  const searching = search.trim() !== '';
+  const isChosen = ({ id }: PricedItem): boolean => hasItem(chosen, id);
+
+  const often = catalog.oftenBilledIds
+    .flatMap((id) => catalog.items.find((item) => item.id === id) ?? [])
+    .slice(0, TILES);
+  const onShelf = catalog.items.filter(({ kind }) => shelf === 'all' || kind === shelf);
+  const listed = searching ? findItems(catalog.items, search) : onShelf;
+  const rows =
+    shelf === 'chosen' && !searching
+      ? repriced(chosen, catalog.items)
+      : listed.slice(0, ROWS).map(lineOfItem);
+  const shelves: [Shelf, string][] = [
+    ['all', 'All'],
+    ...ITEM_KINDS.map((kind): [Shelf, string] => [kind, `${KIND_LABELS[kind]}s`]),
+    ['chosen', `Chosen (${chosen.length})`],
+  ];
+
+  return (
+    <>
+      {!searching && often.length > 0 && (
+        <View role="group" aria-label="Often billed" style={styles.often}>
+          <SectionLabel>Often billed</SectionLabel>
+          <ItemTiles
+            items={often}
+            isChosen={isChosen}
+            priceNote={(item) => coveringLine(item, chosen) && 'Already included'}
+            onToggle={(item) => onToggle(lineOfItem(item))}
+          />
+        </View>
+      )}
+      <View role="group" aria-label="Catalogue">
+        {!searching && (
+          <ChipRow scroll>
+            {shelves.map(([value, label]) => (
+              <Chip
+                key={value}
+                role="radio"
+                label={label}
+                selected={value === shelf}
+                onPress={() => setShelf(value)}
+              />
+            ))}
+          </ChipRow>
+        )}
+        {rows.map((line) => (
+          <ItemRow key={line.itemId} {...{ line, chosen, onToggle }} />
+        ))}
+      </View>
+      {rows.length === 0 && (
+        <EmptyState
+          icon="flask-outline"
+          title={searching ? 'No such test' : 'Nothing here yet'}
+          message={searching ? 'Try its code or a shorter part of its name.' : 'Look under All.'}
+        />
+      )}
+      {listed.length > ROWS && (
+        <Text color="secondary" align="center">
+          Search to find the other {listed.length - ROWS}.
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ often: { gap: space.sm, marginTop: -space.md } });

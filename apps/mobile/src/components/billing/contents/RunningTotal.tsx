@@ -1,0 +1,27 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Row, Text } from '@/components';
+
+interface Props {
+  label?: string;
+  total: string;
+  /** Fills the rest of the line. */
+  children: ReactNode;
+}
+
+/** The footer line that keeps a bill's total in view. */
+export function RunningTotal({ label = 'Total', total, children }: Props): ReactElement {
+  return (
+    <Row gap="md">
+      <View style={styles.rest}>{children}</View>
+      <Row accessible role="status" testID="total">
+        <Text color="secondary">{label}</Text>
+        <Text variant="heading" tabular>
+          {total}
+        </Text>
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ rest: { flex: 1 } });

@@ -1,0 +1,42 @@
+import type { Bill } from '@pathlab/contract';
+import type { ReactElement } from 'react';
+import { CorrectPatientSheet } from '@/components/patients/CorrectPatientSheet';
+import { AddPaymentSheet } from '@/components/payments/AddPaymentSheet';
+import { CorrectPaymentSheet } from '@/components/payments/CorrectPaymentSheet';
+import { RefundAdvanceSheet } from '@/components/payments/RefundAdvanceSheet';
+import { UseAdvanceSheet } from '@/components/payments/UseAdvanceSheet';
+import type { SheetControl } from '../saving/FormSheet';
+import { CancelBillSheet } from './CancelBillSheet';
+
+interface Props {
+  bill: Bill;
+  /** An action's name, or the id of the payment being corrected. */
+  open: string | null;
+  onChange: (open: string | null) => void;
+}
+
+/** All stay mounted, so that each can offer its draft and settle a save of unknown outcome. */
+export function BillSheets({ bill, open, onChange }: Props): ReactElement {
+  const control = (name: string): SheetControl => ({
+    open: open === name,
+    onOpen: () => onChange(name),
+    onClose: () => open === name && onChange(null),
+  });
+  return (
+    <>
+      <AddPaymentSheet bill={bill} {...control('pay')} />
+      <UseAdvanceSheet bill={bill} {...control('useAdvance')} />
+      <RefundAdvanceSheet bill={bill} {...control('refundAdvance')} />
+      <CancelBillSheet bill={bill} {...control('cancel')} />
+      <CorrectPatientSheet patient={bill.patient} {...control('correctPatient')} />
+      {bill.payments.map((payment) => (
+        <CorrectPaymentSheet
+          key={payment.id}
+          bill={bill}
+          payment={payment}
+          {...control(payment.id)}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,132 @@
+import { LIMITS } from '@pathlab/contract';
+import { BILL_STATUS_LABELS, BILL_STATUSES, type BillStatus } from '@pathlab/domain';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  Button,
+  Chip,
+  ChipRow,
+  DateRangeControl,
+  EmptyState,
+  SearchField,
+  type IconButtonProps,
+} from '@/components';
+import { useChosenPeriod } from '@/components/data';
+import { useSettled } from '@/lib/useSettled';
+import { useBranchLabel, useCan, useList, useSession, useToday } from '@/services';
+import { corner, GUTTER, space } from '@/theme';
+import { BillList } from './BillList';
+
+const NEW_BILL_HEIGHT = 56;
+
+const COLLECTIONS: IconButtonProps = {
+  icon: 'wallet-outline',
+  label: 'Collections',
+  onPress: () => router.push('/collections'),
+};
+const SCAN: IconButtonProps = {
+  icon: 'barcode-outline',
+  label: 'Scan a sample',
+  onPress: () => router.push('/scan'),
+};
+
+export function BillingScreen(): ReactElement {
+  const today = useToday();
+  const bills = useCan('editBills');
+  const [search, setSearch] = useState('');
+  const [status, setStatus] = useState<BillStatus>();
+  const [dated, setDated] = useState(false);
+  const [period, setPeriod] = useChosenPeriod();
+  const q = useSettled(search.trim()) || undefined;
+  const query = { branchId: useSession().branch.id, q, status, ...(dated && period) };
+  const list = useList('listBills', { query });
+
+  const showAll = (): void => {
+    setSearch('');
+    setStatus(undefined);
+    setDated(false);
+  };
+
+  return (
+    <View style={styles.page}>
+      <BillList
+        title="Billing"
+        subtitle={useBranchLabel()}
+        actions={bills ? [COLLECTIONS, SCAN] : [COLLECTIONS]}
+        list={list}
+        pinned={
+          <SearchField
+            label="Search name, phone or bill number"
+            maxLength={LIMITS.nameLength}
+            value={search}
+            onChangeText={setSearch}
+          />
+        }
+        header={
+          <>
+            <ChipRow scroll>
+              <Chip
+                icon="calendar-outline"
+                label="Date"
+                selected={dated}
+                onPress={() => setDated(!dated)}
+              />
+              {BILL_STATUSES.map((value) => (
+                <Chip
+                  key={value}
+                  label={BILL_STATUS_LABELS[value]}
+                  selected={value === status}
+                  onPress={() => setStatus(value === status ? undefined : value)}
+                />
+              ))}
+            </ChipRow>
+            {dated && <DateRangeControl value={period} today={today} onChange={setPeriod} />}
+          </>
+        }
+        after={bills && <View style={styles.clearance} />}
+        empty={
+          q || status || dated ? (
+            <EmptyState
+              icon="search"
+              title="No bills match"
+              message="Try part of a name, a phone number or the end of a bill number."
+              action={{ label: 'Show all bills', onPress: showAll }}
+            />
+          ) : (
+            <EmptyState
+              icon="receipt-outline"
+              title="No bills yet"
+              message={
+                bills
+                  ? 'Tap New bill for the first patient.'
+                  : 'Bills from the front desk appear here.'
+              }
+            />
+          )
+        }
+      />
+      {bills && (
+        <Button
+          icon="add"
+          label="New bill"
+          onPress={() => router.push('/bills/new')}
+          style={styles.newBill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  clearance: { height: NEW_BILL_HEIGHT },
+  newBill: {
+    position: 'absolute',
+    right: GUTTER,
+    bottom: GUTTER,
+    minHeight: NEW_BILL_HEIGHT,
+    paddingHorizontal: space.xl,
+    borderRadius: corner.sheet,
+  },
+});

@@ -1,0 +1,93 @@
+import { LIMITS } from '@pathlab/contract';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { askUser, Row, Screen, SearchField, StepDots, Text } from '@/components';
+import { DraftNotice } from '@/components/data';
+import { useHardwareBack } from '@/lib/useHardwareBack';
+import { useBranchLabel, useFormStatus } from '@/services';
+import { ITEM_SEARCH } from '../contents/itemWords';
+import { STEPS, type NewBill } from './newBill';
+import { NewBillFooter } from './NewBillFooter';
+import { StepBody } from './StepBody';
+import { useNewBill, type NewBillFlow } from './useNewBill';
+
+export function NewBillScreen(): ReactElement {
+  const flow = useNewBill();
+  // Each step starts afresh, at its top and with an empty search.
+  return <StepScreen key={flow.bill.step} flow={flow} />;
+}
+
+function searchLabel({ step, newPatient }: NewBill): string | null {
+  if (step === 'Tests') return ITEM_SEARCH;
+  return step === 'Patient' && !newPatient ? 'Search by name or phone' : null;
+}
+
+function StepScreen({ flow }: { flow: NewBillFlow }): ReactElement {
+  const { form, bill } = flow;
+  const { dirty, frozen } = useFormStatus(form);
+  const [search, setSearch] = useState('');
+  const first = bill.step === 'Patient';
+  const label = searchLabel(bill);
+  const patient = (bill.known ?? bill.newPatient)?.name;
+  useHardwareBack(first || frozen ? null : flow.back);
+
+  const discard = async (): Promise<void> => {
+    const sure = await askUser({
+      title: 'Discard this bill?',
+      message: 'It has not been saved.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep',
+      danger: true,
+    });
+    if (sure) form.discard();
+  };
+
+  return (
+    <Screen
+      compact
+      back
+      title="New bill"
+      subtitle={useBranchLabel()}
+      actions={
+        dirty && !frozen
+          ? [
+              {
+                icon: 'trash-outline',
+                label: 'Discard this bill',
+                variant: 'quiet',
+                onPress: discard,
+              },
+            ]
+          : []
+      }
+      pinned={
+        <>
+          <Row gap="md">
+            <Text role="heading" aria-level={2} variant="rowTitle" weight="semibold">
+              {bill.step}
+            </Text>
+            <Text color="secondary" numberOfLines={1} style={styles.patient}>
+              {first ? '' : [patient, bill.client?.name].filter(Boolean).join(' · ')}
+            </Text>
+            <StepDots count={STEPS.length} current={STEPS.indexOf(bill.step)} />
+          </Row>
+          {label && (
+            <SearchField
+              label={label}
+              value={search}
+              onChangeText={setSearch}
+              maxLength={LIMITS.nameLength}
+              autoFocus={first && !dirty}
+            />
+          )}
+        </>
+      }
+      footer={<NewBillFooter flow={flow} />}
+    >
+      <DraftNotice form={form} />
+      <StepBody flow={flow} search={search} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ patient: { flex: 1 } });

@@ -1,0 +1,97 @@
+import type { KnownPatient } from '@pathlab/contract';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button, FieldError, MenuRow, SectionLabel, Text } from '@/components';
+import { Loaded } from '@/components/data';
+import { usePatientsOnPhone } from '@/components/patients/knownPatients';
+import { PatientFields } from '@/components/patients/PatientFields';
+import { PatientRow } from '@/components/patients/PatientRow';
+import { patientFromSearch, type TypedPatient } from '@/components/patients/typedPatient';
+import { useSettled } from '@/lib/useSettled';
+import { useRead, type FormStatus } from '@/services';
+
+interface Props {
+  errors: FormStatus['errors'];
+  onPick: (patient: KnownPatient) => void;
+  /** Null goes back to the search. */
+  onNewPatient: (patient: TypedPatient | null) => void;
+}
+
+export function FindPatient(
+  props: Props & { search: string; known: KnownPatient | null },
+): ReactElement {
+  const { search, known, errors, onPick, onNewPatient } = props;
+  const q = useSettled(search.trim());
+  const found = useRead('listPatients', { query: { q: q || undefined } });
+  return (
+    <>
+      <FieldError message={errors?.patient} />
+      <MenuRow
+        icon="person-add-outline"
+        title="New patient"
+        subtitle={search.trim() ? `Start with “${search.trim()}”` : 'Name, age, sex and phone'}
+        onPress={() => onNewPatient(patientFromSearch(search))}
+      />
+      {known && !q && (
+        <View>
+          <SectionLabel>On this bill</SectionLabel>
+          <PatientRow patient={known} chosen onPress={() => onPick(known)} />
+        </View>
+      )}
+      <Loaded read={found}>
+        {({ items, nextCursor }) => (
+          <>
+            <PatientList
+              title={q ? 'Known patients' : 'Recently added'}
+              patients={items.filter(({ id }) => q || id !== known?.id)}
+              onPick={onPick}
+            />
+            {!!q && !found.isPrevious && (items.length === 0 || !!nextCursor) && (
+              <Text color="secondary" align="center">
+                {nextCursor
+                  ? 'More patients match. Type more of the name or phone.'
+                  : 'Nobody matches that. Add them as a new patient.'}
+              </Text>
+            )}
+          </>
+        )}
+      </Loaded>
+    </>
+  );
+}
+
+export function AddPatient(props: Props & { patient: TypedPatient }): ReactElement {
+  const { patient, errors, onPick, onNewPatient } = props;
+  const relatives = usePatientsOnPhone(patient);
+  return (
+    <>
+      <PatientFields
+        value={patient}
+        errors={errors}
+        onChange={onNewPatient}
+        autoFocus={!patient.name}
+      />
+      <PatientList title="Already on this phone" patients={relatives} onPick={onPick} />
+      <Button
+        variant="quiet"
+        icon="search"
+        label="Find a known patient instead"
+        onPress={() => onNewPatient(null)}
+      />
+    </>
+  );
+}
+
+function PatientList(
+  props: Pick<Props, 'onPick'> & { title: string; patients: readonly KnownPatient[] },
+): ReactElement | null {
+  if (props.patients.length === 0) return null;
+  return (
+    <View>
+      <SectionLabel>{props.title}</SectionLabel>
+      {props.patients.map((patient) => (
+        <PatientRow key={patient.id} patient={patient} onPress={() => props.onPick(patient)} />
+      ))}
+    </View>
+  );
+}

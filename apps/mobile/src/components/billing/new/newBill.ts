@@ -1,0 +1,102 @@
+import type { ApiRequest, KnownPatient } from '@pathlab/contract';
+import {
+  accept,
+  NO_DISCOUNT,
+  paise,
+  planReceipts,
+  usableAdvance,
+  type BillLine,
+  type Day,
+  type Outcome,
+  type Paise,
+  type Refusal,
+} from '@pathlab/domain';
+import { readPatient, type TypedPatient } from '@/components/patients/typedPatient';
+import { planPayments, type TypedPayment } from '@/components/payments/typedPayments';
+import type { Quote } from '../contents/quote';
+import { typedFromRule, type TypedDiscount } from '../contents/typedDiscount';
+
+export const STEPS = ['Patient', 'Rates', 'Tests', 'Discount', 'Payment'] as const;
+export type Step = (typeof STEPS)[number];
+
+export interface NewBill {
+  step: Step;
+  /** At most one of these two is set. */
+  known: KnownPatient | null;
+  newPatient: TypedPatient | null;
+  client: { id: string; name: string } | null;
+  referrer: string;
+  chosen: BillLine[];
+  /** The client whose rates `chosen` holds. It trails `client` until their rates have loaded. */
+  pricedFor: string | null;
+  discount: TypedDiscount;
+  useAdvance: boolean;
+  /** No mode is chosen beforehand, so that one Next too many cannot record cash. */
+  lines: TypedPayment[] | null;
+}
+
+export const BLANK_BILL: NewBill = {
+  step: 'Patient',
+  known: null,
+  newPatient: null,
+  client: null,
+  referrer: '',
+  chosen: [],
+  pricedFor: null,
+  discount: typedFromRule(NO_DISCOUNT),
+  useAdvance: false,
+  lines: null,
+};
+
+export interface Settlement {
+  fromAdvance: Paise;
+  /** What is left for cash, UPI or card. */
+  toPay: Paise;
+  lines: TypedPayment[] | null;
+}
+
+export function settlementOf(bill: NewBill, net: Paise, advanceHeld: Paise): Settlement {
+  const fromAdvance = bill.useAdvance ? usableAdvance(advanceHeld, net) : paise(0);
+  const toPay = paise(net - fromAdvance);
+  return { fromAdvance, toPay, lines: toPay === 0 ? [] : bill.lines };
+}
+
+function patientRefusals({ known, newPatient }: NewBill, today: Day): Refusal[] {
+  if (newPatient) return readPatient(newPatient, today).refusals;
+  const message = 'Choose a patient, or add a new one.';
+  return known ? [] : [{ code: 'patient_missing', message, field: 'patient' }];
+}
+
+/** What stops the user leaving a step for the next. */
+export function stepRefusals(bill: NewBill, { discounted }: Quote, today: Day): Refusal[] {
+  if (bill.step === 'Patient') return patientRefusals(bill, today);
+  if (bill.step === 'Tests' && bill.chosen.length === 0) {
+    return [{ code: 'items_missing', message: 'Add at least one test.', field: 'itemIds' }];
+  }
+  return bill.step === 'Discount' && !discounted.ok ? [discounted.refusal] : [];
+}
+
+type Body = Omit<ApiRequest<'createBill'>['body'], 'branchId'>;
+
+/** The request, or the refusal that the server would give it. */
+export function readNewBill(
+  bill: NewBill,
+  { basket, discounted, expectedNet }: Quote,
+  { fromAdvance, toPay, lines }: Settlement,
+  today: Day,
+): Outcome<Body> {
+  if (!discounted.ok) return discounted;
+  const payments = planPayments(lines, toPay, 'payments', (read) => planReceipts(read, toPay));
+  if (!payments.ok) return payments;
+  return accept({
+    patientId: bill.known?.id,
+    patient: bill.newPatient ? readPatient(bill.newPatient, today).details : undefined,
+    clientId: bill.client?.id,
+    referrer: bill.referrer.trim() || undefined,
+    itemIds: basket.lines.map(({ itemId }) => itemId),
+    discount: discounted.value.rule,
+    expectedNet,
+    useAdvance: fromAdvance || undefined,
+    payments: payments.value,
+  });
+}

@@ -1,0 +1,120 @@
+import type { ApiReply, KnownPatient } from '@pathlab/contract';
+import { formatDay, paise, type Paise } from '@pathlab/domain';
+import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { askUser, showToast } from '@/components';
+import { findKnownPatient } from '@/components/patients/knownPatients';
+import { patientLine } from '@/components/patients/typedPatient';
+import { savedMessage } from '@/components/payments/modes';
+import { withoutCardNumbers } from '@/components/payments/typedPayments';
+import {
+  useForm,
+  useFormValue,
+  useOnline,
+  useRead,
+  useSession,
+  useToday,
+  type Form,
+  type Read,
+} from '@/services';
+import { quoteOf, repriced, type Quote } from '../contents/quote';
+import {
+  BLANK_BILL,
+  readNewBill,
+  settlementOf,
+  stepRefusals,
+  STEPS,
+  type NewBill,
+  type Settlement,
+} from './newBill';
+
+export interface NewBillFlow {
+  form: Form<'createBill', NewBill>;
+  bill: NewBill;
+  catalog: Read<ApiReply<'getCatalog'>>;
+  /** False while the items still carry another rate list's prices. */
+  priced: boolean;
+  quote: Quote;
+  advanceHeld: Paise;
+  settlement: Settlement;
+  /** A new patient is being looked for among the known ones. */
+  checking: boolean;
+  pickPatient: (patient: KnownPatient) => void;
+  next: () => Promise<void>;
+  back: () => void;
+  save: () => void;
+}
+
+/** The five steps' draft, what it comes to, and the moves between them. */
+export function useNewBill(): NewBillFlow {
+  const branchId = useSession().branch.id;
+  const today = useToday();
+  const online = useOnline();
+  const [checking, setChecking] = useState(false);
+  const [saving, setSaving] = useState<Settlement>();
+  const form = useForm({
+    endpoint: 'createBill',
+    record: branchId,
+    title: 'New bill',
+    initial: BLANK_BILL,
+    redact: withoutCardNumbers,
+    onSaved: ({ id }) => {
+      router.replace({ pathname: '/bills/[id]', params: { id } });
+      showToast(savedMessage('Bill saved', saving?.lines ?? [], saving?.toPay ?? paise(0)));
+    },
+  });
+  const bill = useFormValue(form);
+
+  const clientId = bill.client?.id ?? null;
+  const catalog = useRead('getCatalog', { query: { branchId, clientId: clientId ?? undefined } });
+  const items = catalog.data?.items;
+  const priced = bill.pricedFor === clientId;
+  useEffect(() => {
+    if (priced || !items) return;
+    form.set(({ chosen }) => ({ chosen: repriced(chosen, items), pricedFor: clientId }));
+  }, [form, priced, items, clientId]);
+
+  const payerId = clientId ?? bill.known?.id ?? '';
+  const advance = useRead('getAdvance', { query: { branchId, payerId } }, { enabled: !!payerId });
+  const advanceHeld = advance.data?.available ?? paise(0);
+  const quote = quoteOf(bill, items ?? []);
+  const settlement = settlementOf(bill, quote.charge.net, advanceHeld);
+
+  const move = (by: number): void =>
+    form.set({ step: STEPS[STEPS.indexOf(bill.step) + by] ?? bill.step });
+  const pickPatient = (known: KnownPatient): void =>
+    form.set({ known, newPatient: null, useAdvance: false, step: 'Rates' });
+
+  async function acceptedKnownPatient(): Promise<KnownPatient | undefined> {
+    if (bill.step !== 'Patient' || !bill.newPatient || !online) return undefined;
+    setChecking(true);
+    const same = await findKnownPatient(bill.newPatient);
+    setChecking(false);
+    if (!same) return undefined;
+    const visit = same.lastVisit ? `, last here on ${formatDay(same.lastVisit)}` : '';
+    const accepted = await askUser({
+      title: `${same.name} is already known`,
+      message: `${patientLine(same, today)}${visit}. One record keeps their results and advance together.`,
+      confirmLabel: 'Use this patient',
+      cancelLabel: 'Add as new',
+    });
+    return accepted ? same : undefined;
+  }
+
+  return {
+    ...{ form, bill, catalog, priced, quote, advanceHeld, settlement, checking, pickPatient },
+    back: () => move(-1),
+    async next() {
+      const refusals = stepRefusals(bill, quote, today);
+      if (refusals.length > 0) return form.refuse(refusals);
+      const same = await acceptedKnownPatient();
+      return same ? pickPatient(same) : move(1);
+    },
+    save() {
+      const body = readNewBill(bill, quote, settlement, today);
+      if (!body.ok) return form.refuse([body.refusal]);
+      setSaving(settlement);
+      void form.save({ body: { branchId, ...body.value } });
+    },
+  };
+}

@@ -1,0 +1,80 @@
+import type { BillPayment } from '@pathlab/contract';
+import { formatDay, formatRupees, paise, planCorrection } from '@pathlab/domain';
+import type { ReactElement } from 'react';
+import { SectionLabel, showToast, Text } from '@/components';
+import { BillSheet, type BillSheetProps } from '@/components/billing/saving/BillSheet';
+import { ReasonField } from '@/components/billing/saving/ReasonField';
+import { useRecordForm } from '@/components/billing/saving/useRecordForm';
+import { describeLines } from './modes';
+import { PaymentForm } from './PaymentForm';
+import { paymentTitle } from './paymentWords';
+import { blankPayment, planPayments, withoutCardNumbers } from './typedPayments';
+
+const USUAL_REASONS = ['Wrong mode', 'Wrong amount', 'Wrong reference', 'Entered twice'];
+
+export function CorrectPaymentSheet({
+  payment,
+  ...props
+}: BillSheetProps & { payment: BillPayment }): ReactElement {
+  const { bill } = props;
+  const { mode, ref, cardLast4 } = payment;
+  const amount = paise(Math.abs(payment.amount));
+  const record = useRecordForm({
+    endpoint: 'correctPayment',
+    record: payment.id,
+    title: 'Correct payment',
+    current: bill,
+    editing: props.open,
+    start: ({ version }) => ({
+      version,
+      reason: '',
+      lines: [{ ...blankPayment(mode ?? undefined), ref, cardLast4 }],
+    }),
+    redact: withoutCardNumbers,
+    onSaved() {
+      props.onClose();
+      showToast('Payment corrected');
+    },
+  });
+  const { form, status } = record;
+  const { version, reason, lines } = record.values;
+
+  const save = (): void =>
+    record.submit(
+      planPayments(lines, amount, 'payments', (read) => planCorrection(payment, read, bill)),
+      (payments) => ({
+        params: { id: bill.id },
+        body: { version, paymentId: payment.id, reason, payments },
+      }),
+    );
+
+  return (
+    <BillSheet
+      {...props}
+      record={record}
+      subtitle={`${paymentTitle(payment)} of ${formatRupees(amount)}, by ${payment.userName}`}
+      typed={describeLines(lines, amount) || `Reverse ${formatRupees(amount)}`}
+      save={{ label: 'Save correction', onPress: save }}
+    >
+      <ReasonField
+        value={reason}
+        usual={USUAL_REASONS}
+        error={status.errors?.reason}
+        onChange={(typed) => form.set({ reason: typed })}
+      />
+      <SectionLabel>It should have been</SectionLabel>
+      <PaymentForm
+        noneLabel="Nothing"
+        lines={lines}
+        target={amount}
+        path="payments"
+        errors={status.errors}
+        onChange={(typed) => form.set({ lines: typed })}
+      />
+      <Text variant="note" color="secondary">
+        The original stays in the history, reversed. This counts on {formatDay(payment.day)}, and is
+        not a refund.
+      </Text>
+    </BillSheet>
+  );
+}

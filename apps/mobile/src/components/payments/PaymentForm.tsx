@@ -1,0 +1,98 @@
+import { BILL_LIMITS } from '@pathlab/contract';
+import { PAYMENT_MODES, type Paise, type PaymentMode } from '@pathlab/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, Column, Divider, FieldError, IconButton, Row, Segments } from '@/components';
+import type { FormStatus } from '@/services';
+import { MODE_OPTIONS } from './modes';
+import { PaymentLineFields } from './PaymentLineFields';
+import { blankPayment, shownAmounts, type TypedPayment } from './typedPayments';
+
+interface Props {
+  /** Null until a mode is chosen. */
+  lines: readonly TypedPayment[] | null;
+  onChange: (lines: TypedPayment[]) => void;
+  /** What the lines add up to until the user types otherwise. */
+  target: Paise;
+  /** The list's name in the request, and so in a refusal's field. */
+  path: string;
+  errors: FormStatus['errors'];
+  /** The payer is at the counter, so cash gets its change and UPI its QR. */
+  collecting?: boolean;
+  billNumber?: string;
+  /** Offers having no line at all, under this name. */
+  noneLabel?: string;
+}
+
+/** Money in or out by cash, UPI or card, on one line or split over several. */
+export function PaymentForm(props: Props): ReactElement {
+  const { onChange, target, path, errors = {}, collecting = false, noneLabel } = props;
+  const lines = props.lines ?? [];
+  const amounts = shownAmounts(lines, target);
+  const split = lines.length > 1;
+  const options =
+    noneLabel && !split
+      ? [...MODE_OPTIONS, { value: 'none' as const, label: noneLabel }]
+      : MODE_OPTIONS;
+
+  const chooseMode = (index: number, mode: PaymentMode | 'none'): void => {
+    if (mode === 'none') return onChange([]);
+    if (mode === lines[index]?.mode) return;
+    // A reference belongs to its mode; only the amount carries over.
+    const line = { ...blankPayment(mode), amount: lines[index]?.amount ?? null };
+    onChange([...lines.slice(0, index), line, ...lines.slice(index + 1)]);
+  };
+  const unusedMode = PAYMENT_MODES.find((mode) => lines.every((line) => line.mode !== mode));
+
+  return (
+    <Column>
+      {(lines.length > 0 ? lines : [null]).map((line, index) => (
+        <Column key={index} role="group" aria-label={`Line ${index + 1}`}>
+          {index > 0 && <Divider />}
+          <Row gap="xs">
+            <Column style={styles.modes}>
+              <Segments<PaymentMode | 'none'>
+                label="Mode"
+                options={options}
+                value={line?.mode ?? (props.lines && 'none')}
+                onChange={(mode) => chooseMode(index, mode)}
+              />
+            </Column>
+            {split && (
+              <IconButton
+                icon="trash-outline"
+                label={`Remove line ${index + 1}`}
+                variant="quiet"
+                onPress={() => onChange(lines.filter((other) => other !== line))}
+              />
+            )}
+          </Row>
+          {line && (
+            <PaymentLineFields
+              line={line}
+              amount={amounts[index] ?? ''}
+              collecting={collecting}
+              billNumber={props.billNumber}
+              errorAt={(field) => errors[`${path}.${index}.${field}`]}
+              onChange={(change) =>
+                onChange(lines.map((other, at) => (at === index ? { ...line, ...change } : other)))
+              }
+            />
+          )}
+        </Column>
+      ))}
+      <FieldError message={errors[path]} />
+      {lines.length > 0 && lines.length < BILL_LIMITS.paymentLines && (
+        <Button
+          variant="quiet"
+          icon="git-branch-outline"
+          label={split ? 'Add another line' : 'Split across modes'}
+          onPress={() => onChange([...lines, blankPayment(unusedMode)])}
+          style={styles.split}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ modes: { flex: 1 }, split: { alignSelf: 'center' } });

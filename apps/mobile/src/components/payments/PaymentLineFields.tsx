@@ -1,0 +1,94 @@
+import { referenceHint } from '@pathlab/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Field, Row } from '@/components';
+import { CashTender } from './CashTender';
+import { RupeeField } from './RupeeField';
+import { amountOrZero, type TypedPayment } from './typedPayments';
+import { UpiCode } from './UpiCode';
+
+interface Props {
+  line: TypedPayment;
+  /** What the amount field shows. */
+  amount: string;
+  /** The payer is at the counter, so cash gets its change and UPI its QR. */
+  collecting: boolean;
+  billNumber?: string;
+  errorAt: (field: keyof TypedPayment) => string | undefined;
+  onChange: (change: Partial<TypedPayment>) => void;
+}
+
+/** The amount of one line, and what its mode needs besides. */
+export function PaymentLineFields(props: Props): ReactElement {
+  const { line, amount, collecting, billNumber, errorAt, onChange } = props;
+  const input = (field: keyof TypedPayment) => ({
+    value: line[field] ?? amount,
+    error: errorAt(field),
+    onChangeText: (text: string) => onChange({ [field]: text }),
+  });
+  const reference = { ...input('ref'), mono: true, hint: referenceHint(line) ?? undefined };
+
+  if (line.mode === 'cash') {
+    return (
+      <>
+        <Row gap="md" style={styles.pair}>
+          <RupeeField label="Amount" {...input('amount')} style={styles.half} />
+          {collecting && (
+            <RupeeField
+              label="Cash tendered"
+              placeholder={amount}
+              {...input('tendered')}
+              style={styles.half}
+            />
+          )}
+        </Row>
+        {collecting && <CashTender amount={amount} tendered={line.tendered} onChange={onChange} />}
+      </>
+    );
+  }
+  if (line.mode === 'upi') {
+    return (
+      <>
+        {collecting && <UpiCode amount={amountOrZero(amount)} billNumber={billNumber} />}
+        <Row gap="md" style={styles.pair}>
+          <RupeeField label="Amount" {...input('amount')} style={styles.narrow} />
+          <Field
+            label="UPI reference (UTR)"
+            // Nearly always digits, but some banks add letters.
+            keyboardType="numbers-and-punctuation"
+            autoCapitalize="characters"
+            {...reference}
+            style={styles.wide}
+          />
+        </Row>
+      </>
+    );
+  }
+  return (
+    <>
+      <Row gap="md" style={styles.pair}>
+        <RupeeField label="Amount" {...input('amount')} style={styles.half} />
+        <Field
+          label="Card's last 4 digits"
+          placeholder="Optional"
+          inputMode="numeric"
+          {...input('cardLast4')}
+          style={styles.half}
+        />
+      </Row>
+      <Field
+        label="Approval code or RRN"
+        autoCapitalize="characters"
+        {...reference}
+        hint={reference.hint ?? "From the card machine's slip. Never the card number."}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { alignItems: 'flex-start' },
+  half: { flex: 1 },
+  narrow: { flex: 2 },
+  wide: { flex: 3 },
+});

@@ -1,0 +1,38 @@
+import type { BillPayment } from '@pathlab/contract';
+import { formatRupees } from '@pathlab/domain';
+import type { ComponentProps, ReactElement } from 'react';
+import { Badge, IconWell, ListRow, Text, type IconName } from '@/components';
+import { MODE_ICONS } from './modes';
+import { paymentReference, paymentTitle } from './paymentWords';
+
+function iconOf({ kind, mode }: BillPayment): IconName {
+  if (mode === null) return 'swap-horizontal-outline';
+  return kind === 'reversal' ? 'arrow-undo-outline' : MODE_ICONS[mode];
+}
+
+type Props = { payment: BillPayment } & Partial<ComponentProps<typeof ListRow>>;
+
+/** A payment, refund, reversal or transfer, in a bill's history or in Collections. */
+export function PaymentRow({ payment, trailing, ...row }: Props): ReactElement {
+  const { kind, amount, corrected, reason } = payment;
+  const reference = paymentReference(payment);
+  const undone = corrected || kind === 'reversal';
+  const tone = kind === 'transfer' ? 'blue' : amount < 0 ? 'amber' : 'green';
+  return (
+    <ListRow
+      title={paymentTitle(payment)}
+      leading={<IconWell name={iconOf(payment)} color={undone ? 'grey' : tone} />}
+      value={formatRupees(amount)}
+      valueColor={undone ? 'secondary' : 'text'}
+      trailing={corrected ? <Badge label="Corrected" /> : trailing}
+      {...row}
+    >
+      {!!reference && (
+        <Text variant="mono" color="secondary" selectable>
+          {reference}
+        </Text>
+      )}
+      {kind === 'reversal' && <Text variant="note">Reason: {reason}</Text>}
+    </ListRow>
+  );
+}

@@ -1,0 +1,88 @@
+import type { ApiReply, Takings } from '@pathlab/contract';
+import {
+  formatRupees,
+  PAYMENT_MODE_LABELS,
+  PAYMENT_MODES,
+  type PaymentMode,
+} from '@pathlab/domain';
+import type { ReactElement } from 'react';
+import { Card, HeroFigure, ListRow, SectionLabel, StatTile, TileGrid } from '@/components';
+import { countOf } from '@/lib/wording';
+import { MODE_ICONS } from './modes';
+
+interface Props {
+  summary: NonNullable<ApiReply<'getCollections'>['summary']>;
+  mode: 'all' | 'cash' | 'online';
+  /** The user whose takings alone are on show. */
+  collectorId: string | undefined;
+  onCollector: (id: string | undefined) => void;
+}
+
+function inAndOut({ received, refunded }: Takings['cash']): string | undefined {
+  if (refunded === 0) return undefined;
+  return `${formatRupees(received)} taken, ${formatRupees(refunded)} refunded`;
+}
+
+const byMode = (takings: Takings): string =>
+  [
+    ...PAYMENT_MODES.map(
+      (mode) => `${PAYMENT_MODE_LABELS[mode]} ${formatRupees(takings[mode].net)}`,
+    ),
+    takings.corrections > 0 && countOf(takings.corrections, 'correction'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+/** What a clerk hands over at the end of a shift, by mode and by user. */
+export function TakingsSummary({ summary, mode, collectorId, onCollector }: Props): ReactElement {
+  const collector = summary.byUser.find(({ userId }) => userId === collectorId);
+  const takings = collector ?? summary;
+  const whose = collector ? `, ${collector.userName}` : '';
+  const figure = (of: PaymentMode) => ({
+    testID: `takings-${of}`,
+    icon: MODE_ICONS[of],
+    label: of === 'cash' ? 'Cash for the drawer' : PAYMENT_MODE_LABELS[of],
+    value: formatRupees(takings[of].net),
+    caption: inAndOut(takings[of]),
+  });
+  const totalOf = (of: Takings): string =>
+    formatRupees({ all: of.total, cash: of.cash.net, online: of.online }[mode]);
+
+  return (
+    <>
+      <HeroFigure
+        testID="takings"
+        label={
+          { all: 'Collected', cash: 'Cash for the drawer', online: 'UPI and card' }[mode] + whose
+        }
+        value={totalOf(takings)}
+        caption={mode === 'cash' ? inAndOut(takings.cash) : undefined}
+      />
+      {mode !== 'cash' && (
+        <TileGrid>
+          <StatTile {...figure('upi')} />
+          <StatTile {...figure('card')} />
+          {mode === 'all' && <StatTile {...figure('cash')} />}
+        </TileGrid>
+      )}
+      {summary.byUser.length > 0 && (
+        <>
+          <SectionLabel>By user</SectionLabel>
+          <Card rows>
+            {summary.byUser.map((user, index) => (
+              <ListRow
+                key={user.userId}
+                title={user.userName}
+                subtitle={byMode(user)}
+                value={totalOf(user)}
+                checked={user === collector}
+                last={index === summary.byUser.length - 1}
+                onPress={() => onCollector(user === collector ? undefined : user.userId)}
+              />
+            ))}
+          </Card>
+        </>
+      )}
+    </>
+  );
+}

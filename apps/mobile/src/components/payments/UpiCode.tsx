@@ -1,0 +1,52 @@
+import { formatRupees, upiLink, type Paise } from '@pathlab/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import { Card, Column, Text } from '@/components';
+import { useSession } from '@/services';
+import { corner, space } from '@/theme';
+
+const CODE_SIZE = 164;
+
+/** The QR for an exact amount, made on the phone. A lab with no UPI ID gets none. */
+export function UpiCode(props: { amount: Paise; billNumber?: string }): ReactElement | null {
+  const { upiId, name } = useSession().org;
+  if (!upiId || props.amount <= 0) return null;
+  const amount = formatRupees(props.amount);
+  return (
+    <Card style={styles.card}>
+      <View accessible role="img" aria-label={`UPI QR for ${amount}`} style={styles.paper}>
+        {/* Black on white with a margin in either theme, which is what scanners expect. */}
+        <QRCode
+          value={upiLink({ upiId, payeeName: name, ...props })}
+          size={CODE_SIZE}
+          quietZone={space.lg}
+        />
+      </View>
+      <Column gap="xs" style={styles.words}>
+        <Text variant="label" color="secondary">
+          Scan to pay
+        </Text>
+        <Text variant={amount.length > 8 ? 'barTitle' : 'figure'} tabular>
+          {amount}
+        </Text>
+        <Text variant="note">{upiId}</Text>
+        <Text variant="note" color="secondary">
+          Save only once the money has arrived.
+        </Text>
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+  },
+  paper: { borderRadius: corner.badge, overflow: 'hidden' },
+  words: { flexGrow: 1, flexBasis: 110 },
+});

@@ -1,0 +1,47 @@
+import { formatRupees, paise, usableAdvance } from '@pathlab/domain';
+import type { ReactElement } from 'react';
+import { Card, Divider, KeyValue, showToast, Text } from '@/components';
+import { BillSheet, type BillSheetProps } from '@/components/billing/saving/BillSheet';
+import { useRecordForm } from '@/components/billing/saving/useRecordForm';
+
+export function UseAdvanceSheet(props: BillSheetProps): ReactElement {
+  const { bill } = props;
+  const amount = usableAdvance(bill.availableAdvance, bill.due);
+  const record = useRecordForm({
+    endpoint: 'applyAdvance',
+    record: bill.id,
+    title: 'Use advance',
+    current: bill,
+    editing: props.open,
+    start: ({ version }) => ({ version }),
+    onSaved() {
+      props.onClose();
+      showToast('Advance used');
+    },
+  });
+  const label = `Use ${formatRupees(amount)} advance`;
+  const body = { version: record.values.version, amount };
+  return (
+    <BillSheet
+      {...props}
+      record={record}
+      subtitle={bill.clientName ?? bill.patient.name}
+      typed={label}
+      save={{
+        label,
+        disabled: amount === 0,
+        onPress: () => void record.form.save({ params: { id: bill.id }, body }),
+      }}
+    >
+      <Card>
+        <KeyValue label="Due now" value={formatRupees(bill.due)} />
+        <KeyValue label="From advance" value={formatRupees(paise(-amount))} />
+        <Divider />
+        <KeyValue strong label="Due after" value={formatRupees(paise(bill.due - amount))} />
+      </Card>
+      <Text color="secondary">
+        It moves here from their other bills in this branch. No money changes hands.
+      </Text>
+    </BillSheet>
+  );
+}
