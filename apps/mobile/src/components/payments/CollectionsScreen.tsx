@@ -1,4 +1,4 @@
-import { formatDay } from '@pathlab/domain';
+import { formatDay, paymentTitle } from '@pathlab/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Chip, ChipRow, DateRangeControl, EmptyState } from '@/components';
@@ -6,7 +6,6 @@ import { whoAndWhen } from '@/components/billing/detail/history';
 import { PagedScreen, useRoutePeriod } from '@/components/data';
 import { useBranchLabel, useList, useSession, useToday } from '@/services';
 import { PaymentRow } from './PaymentRow';
-import { paymentTitle } from './paymentWords';
 import { TakingsSummary } from './TakingsSummary';
 
 const MODES = [

@@ -1,5 +1,5 @@
 import type { BillPayment } from '@pathlab/contract';
-import { formatDay, formatRupees, paise, planCorrection } from '@pathlab/domain';
+import { formatDay, formatRupees, paise, planCorrection, paymentTitle } from '@pathlab/domain';
 import type { ReactElement } from 'react';
 import { SectionLabel, showToast, Text } from '@/components';
 import { BillSheet, type BillSheetProps } from '@/components/billing/saving/BillSheet';
@@ -7,7 +7,6 @@ import { ReasonField } from '@/components/billing/saving/ReasonField';
 import { useRecordForm } from '@/components/billing/saving/useRecordForm';
 import { describeLines } from './modes';
 import { PaymentForm } from './PaymentForm';
-import { paymentTitle } from './paymentWords';
 import { blankPayment, planPayments, withoutCardNumbers } from './typedPayments';
 
 const USUAL_REASONS = ['Wrong mode', 'Wrong amount', 'Wrong reference', 'Entered twice'];

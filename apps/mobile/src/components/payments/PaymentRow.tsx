@@ -1,9 +1,8 @@
 import type { BillPayment } from '@pathlab/contract';
-import { formatRupees } from '@pathlab/domain';
+import { formatRupees, paymentReference, paymentTitle } from '@pathlab/domain';
 import type { ComponentProps, ReactElement } from 'react';
 import { Badge, IconWell, ListRow, Text, type IconName } from '@/components';
 import { MODE_ICONS } from './modes';
-import { paymentReference, paymentTitle } from './paymentWords';
 
 function iconOf({ kind, mode }: BillPayment): IconName {
   if (mode === null) return 'swap-horizontal-outline';

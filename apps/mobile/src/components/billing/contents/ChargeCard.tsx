@@ -5,6 +5,7 @@ import {
   type BillLine,
   type Charge,
   type DiscountRule,
+  discountLabel,
 } from '@pathlab/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -18,15 +19,6 @@ interface Props {
   rule?: DiscountRule;
   /** More figures, under the net. */
   children?: ReactNode;
-}
-
-function discountLabel(rule: DiscountRule | undefined): string {
-  const notes = [
-    rule?.kind === 'percent' && rule.value > 0 && `${rule.value}%`,
-    rule?.roundOff && 'rounded',
-  ];
-  const note = notes.filter(Boolean).join(', ');
-  return note ? `Discount (${note})` : 'Discount';
 }
 
 /** A bill as its receipt reads: the items, then what they come to. */

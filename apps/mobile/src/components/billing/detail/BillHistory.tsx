@@ -1,10 +1,9 @@
 import type { Bill } from '@pathlab/contract';
-import { mayCorrect } from '@pathlab/domain';
+import { mayCorrect, paymentTitle } from '@pathlab/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconWell, ListRow, SectionLabel, Text } from '@/components';
 import { PaymentRow } from '@/components/payments/PaymentRow';
-import { paymentTitle } from '@/components/payments/paymentWords';
 import { useSession, useToday } from '@/services';
 import { space } from '@/theme';
 import { changeDetails, changeTitle, historyOf, isPayment, whoAndWhen } from './history';

@@ -1,6 +1,5 @@
 import type { Bill, BillChange, BillPayment } from '@pathlab/contract';
-import { formatRecent, formatRupees, type Day } from '@pathlab/domain';
-import { paymentTitle } from '@/components/payments/paymentWords';
+import { formatRecent, formatRupees, type Day, paymentTitle } from '@pathlab/domain';
 import type { ConflictSides } from '../saving/ConflictPrompt';
 
 export type BillEvent = BillPayment | BillChange;
