@@ -55,9 +55,10 @@ export const useCan = (permission: Permission): boolean =>
 export const useToday = (): Day => useSessionStore((state) => state.today);
 
 /** A screen's subtitle: the current branch, marked when the lab is only a demo. */
-export function useBranchLabel(): string {
-  const { branch, org } = useSession();
-  return org.demo ? `${branch.name} · Demo` : branch.name;
+export function useBranchLabel(recordBranchId?: string): string {
+  const { branch, branches, org } = useSession();
+  const { name } = branches.find(({ id }) => id === recordBranchId) ?? branch;
+  return org.demo ? `${name} · Demo` : name;
 }
 
 export function chooseBranch(branchId: string): void {

@@ -5,7 +5,7 @@ export * from './entries';
 export * from './flags';
 export { FORMULA_NAMES, type FormulaName } from './formulas';
 export * from './progress';
-export { rangeFor, subjectAt, type AppliedRange, type Subject } from './ranges';
+export { NO_RANGE, rangeFor, subjectAt, type AppliedRange, type Subject } from './ranges';
 export * from './samples';
 export { chosenPresets, togglePreset } from './text';
 export * from './verification';

@@ -1,7 +1,7 @@
-import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Linking, ScrollView, StyleSheet } from 'react-native';
 import { EmptyState, LoadingState } from '@/components';
+import { useScreenShowing } from '@/services';
 import { useCameraAccess } from './useCameraAccess';
 import { Viewfinder } from './Viewfinder';
 
@@ -13,11 +13,11 @@ interface Props {
 /** The viewfinder or, when the camera cannot be used, the reason and the way out. */
 export function CameraPanel(props: Props): ReactElement | null {
   const { access, ask, reportBroken } = useCameraAccess();
-  const focused = useIsFocused();
+  const showing = useScreenShowing();
 
   if (access === 'checking') return <LoadingState label="Starting the camera" />;
-  // A screen under another stays mounted, and would keep the camera running.
-  if (access === 'ready') return focused ? <Viewfinder {...props} onBroken={reportBroken} /> : null;
+  // A screen under another, or under the lock, stays mounted, and would keep the camera running.
+  if (access === 'ready') return showing ? <Viewfinder {...props} onBroken={reportBroken} /> : null;
 
   return (
     <ScrollView contentContainerStyle={styles.fill}>

@@ -42,6 +42,7 @@ export interface Read<Data> {
 
 export interface ListRead<Item, First = unknown> extends Read<First> {
   items: Item[];
+  hasMore: boolean;
   loadMore: () => void;
   loadingMore: boolean;
 }
@@ -125,6 +126,7 @@ export function useList<Name extends ListName>(
     ...toRead(query),
     data: pages?.[0] as ApiReply<Name> | undefined,
     items,
+    hasMore: hasNextPage,
     loadingMore: isFetchingNextPage,
     loadMore() {
       if (hasNextPage && !isPlaceholderData && !isFetchingNextPage) void fetchNextPage();

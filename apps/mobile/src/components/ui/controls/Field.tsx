@@ -1,5 +1,5 @@
 import { useId, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, View, type StyleProp, type TextInputProps, type TextStyle } from 'react-native';
 import { TOUCH_TARGET, space, themedStyles, typeface, usePalette } from '@/theme';
 import { Text } from '../basics/Text';
 import { FieldFrame, useInputStyles, type FieldFrameProps } from './FieldFrame';
@@ -11,6 +11,10 @@ export interface FieldProps extends FieldFrameProps, Omit<TextInputProps, 'style
   suffix?: ReactNode;
   /** For barcodes and references. */
   mono?: boolean;
+  /** Marks the field refused by a message that is drawn elsewhere, under this id. */
+  errorId?: string;
+  /** Styles the text itself; `style` is the outer box. */
+  inputStyle?: StyleProp<TextStyle>;
   ref?: Ref<TextInput>;
 }
 
@@ -23,6 +27,8 @@ export function Field({
   prefix,
   suffix,
   mono,
+  inputStyle,
+  errorId,
   onFocus,
   onBlur,
   ...input
@@ -33,8 +39,9 @@ export function Field({
   const noteId = useId();
   const [focused, setFocused] = useState(false);
   const note = error || hint;
+  const refused = !!(error || errorId);
   // Browsers read these; React Native's types do not list them.
-  const webState = { 'aria-invalid': !!error, 'aria-describedby': note ? noteId : undefined };
+  const webState = { 'aria-invalid': refused, 'aria-describedby': note ? noteId : errorId };
 
   return (
     <FieldFrame {...{ label, hideLabel, hint, error, style, noteId }}>
@@ -42,7 +49,7 @@ export function Field({
         style={[
           shared.box,
           focused && shared.focused,
-          !!error && [shared.refused, focused && shared.refusedFocused],
+          refused && [shared.refused, focused && shared.refusedFocused],
           (input.editable === false || input.readOnly) && shared.locked,
         ]}
       >
@@ -66,7 +73,12 @@ export function Field({
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, mono && styles.mono, input.multiline && styles.multiline]}
+          style={[
+            styles.input,
+            mono && styles.mono,
+            input.multiline && styles.multiline,
+            inputStyle,
+          ]}
         />
         <Affix content={suffix} />
       </View>

@@ -1,0 +1,1 @@
+export { WorklistScreen as default } from '@/components/results/WorklistScreen';

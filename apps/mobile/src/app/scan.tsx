@@ -1,0 +1,10 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { FindSampleScreen } from '@/components/scan/FindSampleScreen';
+import { LinkLabelScreen } from '@/components/scan/LinkLabelScreen';
+
+/** With `link`, a sample's id, the code that is scanned becomes that tube's label. */
+export default function ScanRoute(): ReactElement {
+  const { link } = useLocalSearchParams<{ link?: string }>();
+  return link ? <LinkLabelScreen sampleId={link} /> : <FindSampleScreen />;
+}

@@ -1,0 +1,158 @@
+import type { Sample, SampleParameter, SampleTest } from '@pathlab/contract';
+import { describePatient, labDay } from '@pathlab/domain';
+import { router } from 'expo-router';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import { EmptyState, Screen, showToast } from '@/components';
+import { DraftNotice, ReadNotice } from '@/components/data';
+import { useAction, useBranchLabel, useFormStatus, type Read } from '@/services';
+import { holdsInput, parametersOf, refusalsOf, toRequestBody } from './draft';
+import { BenchContext, createCursor, stopTyping } from './form/bench';
+import { EntryFooter } from './form/EntryFooter';
+import { TestSection } from './form/TestSection';
+import { TubeStrip } from './form/TubeStrip';
+import { NotPerformedSheet } from './sheets/NotPerformedSheet';
+import { ParameterSheet } from './sheets/ParameterSheet';
+import { ReviewSheet } from './sheets/ReviewSheet';
+import { TubeSheet } from './sheets/TubeSheet';
+import { VerifySheet } from './sheets/VerifySheet';
+import { useHeldSample } from './useHeldSample';
+import { joinParts } from './wording';
+
+interface Props {
+  read: Read<Sample>;
+  latest: Sample;
+  fresh: boolean;
+}
+
+export function ResultEntry({ read, latest, fresh }: Props): ReactElement {
+  const [cursor] = useState(createCursor);
+  const [sheet, setSheet] = useState<'tube' | 'verify' | 'review' | null>(null);
+  const [parameter, setParameter] = useState<SampleParameter | null>(null);
+  const [test, setTest] = useState<SampleTest | null>(null);
+  const [worked, setWorked] = useState(false);
+
+  const done = (message: string): void => {
+    setWorked(true);
+    showToast(message);
+  };
+  const { sample, form, outdated, accept } = useHeldSample(latest, {
+    fresh,
+    onSaved: () => done('Results saved'),
+  });
+  const verifying = useAction({
+    endpoint: 'verifyResults',
+    record: sample.id,
+    title: `Verification of ${sample.barcode}`,
+    onSaved(verified) {
+      accept(verified);
+      setSheet(null);
+      done('Verified and locked');
+    },
+  });
+  const saveStatus = useFormStatus(form);
+  const verifyStatus = useFormStatus(verifying);
+  const frozen = saveStatus.frozen || verifyStatus.frozen;
+  const refusedAsStale = saveStatus.conflict || verifyStatus.conflict;
+  const bench = useMemo(() => ({ sample, form, cursor, frozen }), [sample, form, cursor, frozen]);
+
+  // A tube with nothing entered opens ready for its first number.
+  const [first] = useState(() =>
+    sample.stage === 'pending' && !saveStatus.dirty ? parametersOf(sample)[0] : undefined,
+  );
+  useEffect(() => {
+    if (first?.kind === 'numeric') cursor.inputs.get(first.id)?.focus();
+  }, [cursor, first]);
+
+  const save = async (): Promise<boolean> => {
+    const draft = form.get();
+    const refusals = refusalsOf(sample, draft);
+    if (refusals[0]) {
+      form.refuse(refusals);
+      cursor.inputs.get(refusals[0].parameterId)?.focus();
+      return false;
+    }
+    stopTyping(cursor);
+    Keyboard.dismiss();
+    return (
+      !holdsInput(draft) ||
+      !!(await form.save({ params: { id: sample.id }, body: toRequestBody(draft) }))
+    );
+  };
+
+  const closeSheet = (): void => {
+    setSheet(null);
+    form.clearConflict();
+    verifying.clearConflict();
+  };
+  const shownSheet = outdated && refusedAsStale ? 'review' : sheet;
+
+  return (
+    <BenchContext value={bench}>
+      <Screen
+        compact
+        back
+        title={sample.patient.name}
+        subtitle={joinParts(
+          describePatient(sample.patient, labDay(sample.collectedAt)),
+          useBranchLabel(sample.branchId),
+        )}
+        actions={[
+          {
+            icon: 'document-text-outline',
+            label: 'Open the report',
+            variant: 'quiet',
+            onPress: () => router.push(`/report/${sample.billId}`),
+          },
+          {
+            icon: 'ellipsis-vertical',
+            label: 'About this tube',
+            variant: 'quiet',
+            onPress: () => setSheet('tube'),
+          },
+        ]}
+        onRefresh={read.refresh}
+        pinned={<TubeStrip />}
+        footer={
+          <EntryFooter
+            {...{ verifying, outdated, fresh, worked }}
+            onSave={() => void save()}
+            onVerify={() => void save().then((saved) => saved && setSheet('verify'))}
+            onReview={() => setSheet('review')}
+          />
+        }
+      >
+        <ReadNotice read={read} />
+        <DraftNotice form={form} />
+        {sample.tests.map((it) => (
+          <TestSection key={it.id} test={it} onTestOptions={setTest} onOptions={setParameter} />
+        ))}
+        {sample.tests.length === 0 && (
+          <EmptyState
+            icon="flask-outline"
+            title="No tests on this tube"
+            message="They were taken off the bill, or the bill was cancelled."
+          />
+        )}
+      </Screen>
+      <ParameterSheet parameter={parameter} onClose={() => setParameter(null)} />
+      <NotPerformedSheet test={test} onClose={() => setTest(null)} />
+      <TubeSheet
+        visible={shownSheet === 'tube'}
+        outdated={outdated}
+        onClose={closeSheet}
+        onCorrected={accept}
+      />
+      <VerifySheet visible={shownSheet === 'verify'} onClose={closeSheet} verifying={verifying} />
+      <ReviewSheet
+        visible={shownSheet === 'review'}
+        latest={latest}
+        onClose={closeSheet}
+        onAccept={(reviewed, choices) => {
+          accept(reviewed, choices);
+          closeSheet();
+        }}
+      />
+    </BenchContext>
+  );
+}

@@ -1,0 +1,163 @@
+import type { SampleParameter } from '@pathlab/contract';
+import {
+  FLAG_LABELS,
+  formatInstant,
+  formatRecent,
+  isAbnormal,
+  isVerified,
+  NO_RANGE,
+} from '@pathlab/domain';
+import { memo, useId, useState, type ReactElement } from 'react';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import { Badge, FieldError, Icon, Row, SwitchRow, Text, Touchable } from '@/components';
+import { useToday } from '@/services';
+import { space, themedStyles } from '@/theme';
+import { valuePath } from '../draft';
+import { FlagBadge } from '../FlagBadge';
+import { joinParts } from '../wording';
+import { useSaveError } from './bench';
+import { PresetChips, ReasonField, TemplateChips } from './Shortcuts';
+import { useRow } from './useRow';
+import { ValueField } from './ValueField';
+
+/** Beyond these, a field beside its name would be too narrow, and takes a line of its own. */
+const NARROW_TEXT = 26;
+const NARROW_FONT_SCALE = 1.3;
+
+interface Props {
+  parameter: SampleParameter;
+  onOptions: (parameter: SampleParameter) => void;
+}
+
+export const ParameterRow = memo(function ParameterRow({ parameter, onOptions }: Props) {
+  const styles = useStyles();
+  const errorId = useId();
+  const [row, enter] = useRow(parameter);
+  const saveError = useSaveError((draft) => valuePath(draft, parameter.id));
+  const [focus, setFocus] = useState<'never' | 'now' | 'earlier'>('never');
+
+  const { kind, presets, refText, calculated } = parameter;
+  const open = !calculated && !isVerified(parameter);
+  const typing = focus === 'now';
+  // "<" and "1,5" are on the way to a number, so they are not refused until the user moves on.
+  const error = saveError ? (row.refusal ?? saveError) : typing ? undefined : row.refusal;
+  // A saved value folds its choices away, which keeps a finished sample short to read through.
+  const unfolded = open && (!parameter.result || row.unsaved || focus !== 'never');
+  const prose = kind === 'text' && (presets.length === 0 || parameter.multiple || parameter.long);
+  const wide =
+    prose || row.value.length > NARROW_TEXT || PixelRatio.getFontScale() > NARROW_FONT_SCALE;
+  const setValue = (value: string): void => enter({ value, markedAbnormal: row.markedAbnormal });
+
+  return (
+    <View style={styles.row} testID={`row-${parameter.code}`}>
+      <View style={wide ? styles.stacked : styles.beside}>
+        <Touchable
+          accessibilityHint="Shows more options"
+          onPress={() => onOptions(parameter)}
+          style={[styles.label, !wide && styles.fill]}
+        >
+          <Row gap="xs">
+            <Text variant="rowTitle" style={styles.name}>
+              {parameter.name}
+            </Text>
+            <Icon name="chevron-down" size={13} color="faint" />
+          </Row>
+          <Row gap="xs" spread wrap style={styles.judgement}>
+            <Text variant="note" color="secondary" tabular style={styles.name}>
+              {joinParts(
+                refText && refText !== NO_RANGE ? `Ref ${refText}` : refText,
+                calculated && 'Calculated',
+                parameter.optional && 'Optional',
+              )}
+            </Text>
+            {row.flag && <FlagBadge flag={row.flag} />}
+          </Row>
+        </Touchable>
+        <ValueField
+          {...{ parameter, row }}
+          errorId={error && !row.notPerformed ? errorId : undefined}
+          onChange={setValue}
+          onFocusChange={(focused) => setFocus(focused ? 'now' : 'earlier')}
+          style={!wide && styles.narrow}
+        />
+      </View>
+      {!!error && !row.notPerformed && (
+        <View id={errorId}>
+          <FieldError message={error} />
+        </View>
+      )}
+      {!typing && !!row.question && (
+        <Text variant="label" color={row.flag === 'critical' ? 'red' : 'amber'}>
+          {row.question}
+        </Text>
+      )}
+      {unfolded && row.notPerformed ? (
+        <ReasonField
+          name={parameter.name}
+          reason={row.reason}
+          error={saveError && error}
+          onChange={(reason) => enter({ value: row.value, reason })}
+        />
+      ) : (
+        !!row.reason && <Text variant="label">{row.reason}</Text>
+      )}
+      {unfolded && !row.notPerformed && (
+        <>
+          <PresetChips parameter={parameter} value={row.value} onChange={setValue} />
+          <TemplateChips parameter={parameter} value={row.value} onChange={setValue} />
+          {row.mayMark && (
+            <SwitchRow
+              label="Mark as abnormal"
+              value={row.markedAbnormal}
+              onChange={(markedAbnormal) => enter({ value: row.value, markedAbnormal })}
+            />
+          )}
+        </>
+      )}
+      <Provenance parameter={parameter} />
+    </View>
+  );
+});
+
+/** The patient's previous value, and the lock with who set it and when. */
+function Provenance({ parameter: { previous, result } }: Pick<Props, 'parameter'>): ReactElement {
+  const styles = useStyles();
+  const today = useToday();
+  return (
+    <>
+      {previous && (
+        <Text variant="note" color="secondary" numberOfLines={2}>
+          {joinParts(
+            `Previous, ${formatInstant(previous.collectedAt, 'D MMM YYYY')}: ${previous.value}`,
+            isAbnormal(previous.flag) && FLAG_LABELS[previous.flag],
+          )}
+        </Text>
+      )}
+      {result?.verifiedAt && (
+        <Row>
+          <Badge icon="lock-closed" label="Locked" />
+          <Text variant="note" color="secondary" style={styles.name}>
+            {`Verified by ${result.verifiedByName} · ${formatRecent(result.verifiedAt, today)}`}
+          </Text>
+        </Row>
+      )}
+    </>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  row: {
+    gap: space.xs,
+    paddingVertical: 10,
+    borderTopColor: palette.hairline,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+  beside: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  stacked: { gap: space.xs },
+  label: { justifyContent: 'center', gap: 2 },
+  fill: { flex: 1 },
+  name: { flexShrink: 1 },
+  // As tall as a badge, so that the row does not jump when its flag appears.
+  judgement: { minHeight: 22 },
+  narrow: { width: '43%', minWidth: 146 },
+}));

@@ -1,0 +1,143 @@
+import type { SampleParameter, SampleTest } from '@pathlab/contract';
+import { fillBlanksWithNormal, isCommentLocked } from '@pathlab/domain';
+import { Fragment, memo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge, Banner, Button, Column, Field, IconButton, Row, Text } from '@/components';
+import { useFormValue } from '@/services';
+import { space } from '@/theme';
+import { commentPath, evaluationOf, withComment } from '../draft';
+import { joinParts } from '../wording';
+import { useBench, useSaveError } from './bench';
+import { ParameterRow } from './ParameterRow';
+
+interface Props {
+  test: SampleTest;
+  onTestOptions: (test: SampleTest) => void;
+  onOptions: (parameter: SampleParameter) => void;
+}
+
+type OfTest = Pick<Props, 'test'>;
+
+export const TestSection = memo(function TestSection({ test, onTestOptions, onOptions }: Props) {
+  const lastOfDifferential = test.parameters.filter(({ differential }) => differential).at(-1);
+  const unfinished = test.parameters.some(({ result, optional }) => !result && !optional);
+  return (
+    <View>
+      <Row style={styles.heading}>
+        <View style={styles.fill}>
+          <Text role="heading" aria-level={2} variant="barTitle">
+            {test.name}
+          </Text>
+          <Text variant="note" color="secondary">
+            {joinParts(test.method, test.needsReview && 'Ranges await review')}
+          </Text>
+        </View>
+        {!!test.amendedAt && <Badge label="Amended" tone="purple" />}
+        {unfinished && (
+          <IconButton
+            icon="ban-outline"
+            variant="quiet"
+            label={`Could not perform ${test.name}`}
+            onPress={() => onTestOptions(test)}
+          />
+        )}
+      </Row>
+      {test.fillNormal && unfinished && <FillNormal test={test} />}
+      {test.parameters.map((parameter) => (
+        <Fragment key={parameter.id}>
+          <ParameterRow parameter={parameter} onOptions={onOptions} />
+          {parameter === lastOfDifferential && <DifferentialNotice test={test} />}
+        </Fragment>
+      ))}
+      <Comment test={test} />
+    </View>
+  );
+});
+
+function FillNormal({ test }: OfTest): ReactElement {
+  const { form } = useBench();
+  const hasBlanks = useFormValue(
+    form,
+    ({ entries }) => Object.keys(fillBlanksWithNormal(test, entries)).length > 0,
+  );
+  return (
+    <Button
+      variant="secondary"
+      icon="checkmark-done"
+      label="Fill blanks with normal"
+      disabled={!hasBlanks}
+      style={styles.above}
+      onPress={() =>
+        form.set(({ entries }) => ({
+          entries: { ...entries, ...fillBlanksWithNormal(test, entries) },
+        }))
+      }
+    />
+  );
+}
+
+function DifferentialNotice({ test }: OfTest): ReactElement | null {
+  const { sample, form } = useBench();
+  const notice = useFormValue(form, (draft) => evaluationOf(sample, draft).notices.get(test.id));
+  if (!notice) return null;
+  return (
+    <View style={styles.above}>
+      <Banner icon="calculator-outline" title={notice} />
+    </View>
+  );
+}
+
+function Comment({ test }: OfTest): ReactElement | null {
+  const { form, cursor, frozen } = useBench();
+  const comment = useFormValue(form, ({ comments }) => comments[test.id] ?? test.comment);
+  const error = useSaveError((draft) => commentPath(draft, test.id));
+  const [opened, setOpened] = useState(false);
+
+  if (isCommentLocked(test)) {
+    return comment === '' ? null : (
+      <Column gap="xs" style={styles.below}>
+        <Text variant="label" color="secondary">
+          Comment
+        </Text>
+        <Text>{comment}</Text>
+      </Column>
+    );
+  }
+  if (comment === '' && !opened) {
+    return (
+      <Button
+        variant="quiet"
+        icon="chatbox-outline"
+        label="Add a comment"
+        onPress={() => setOpened(true)}
+        style={styles.inline}
+      />
+    );
+  }
+  return (
+    <Field
+      multiline
+      label="Comment"
+      aria-label={`Comment on ${test.name}`}
+      hint="Printed on the report"
+      autoFocus={opened}
+      value={comment}
+      error={error}
+      readOnly={frozen}
+      onChangeText={(text) => form.set((draft) => withComment(draft, test, text))}
+      onFocus={() => {
+        setOpened(true);
+        cursor.active.setState(null);
+      }}
+      style={styles.below}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingBottom: space.md },
+  fill: { flex: 1, gap: 2 },
+  above: { marginBottom: space.md },
+  below: { marginTop: space.sm, marginBottom: space.md },
+  inline: { alignSelf: 'flex-start', marginLeft: -space.md },
+});

@@ -1,0 +1,93 @@
+import type { SampleParameter } from '@pathlab/contract';
+import { isAbnormal, isVerified } from '@pathlab/domain';
+import type { ReactElement } from 'react';
+import { Platform, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { Field, Text } from '@/components';
+import { TOUCH_TARGET, themedStyles, typeface } from '@/theme';
+import { moveOn, useBench } from './bench';
+import type { RowState } from './useRow';
+
+// Text wraps and its field grows, so that no part of a result is ever out of sight.
+const GROWING: TextInputProps = { multiline: true, scrollEnabled: false };
+const growsInBrowser: object | false = Platform.OS === 'web' && { fieldSizing: 'content' };
+// A browser's multi-line field submits only if it also blurs.
+const RETURN_MOVES_ON: TextInputProps = {
+  enterKeyHint: 'next',
+  submitBehavior: 'submit',
+  blurOnSubmit: Platform.OS === 'web',
+};
+
+interface Props {
+  parameter: SampleParameter;
+  row: RowState;
+  /** The id of the message that refuses this value, while one shows. */
+  errorId: string | undefined;
+  onChange: (value: string) => void;
+  onFocusChange: (focused: boolean) => void;
+  style: StyleProp<ViewStyle>;
+}
+
+export function ValueField({
+  parameter,
+  row,
+  errorId,
+  onChange,
+  onFocusChange,
+  style,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const bench = useBench();
+  const { cursor } = bench;
+  const { id, kind, long, unit, calculated } = parameter;
+  const fixed = calculated || isVerified(parameter);
+  const wordsOnly = row.notPerformed || row.reason !== '';
+
+  return (
+    <Field
+      hideLabel
+      label={parameter.name}
+      ref={(input) => {
+        if (input && !fixed) cursor.inputs.set(id, input);
+        else cursor.inputs.delete(id);
+      }}
+      value={row.value}
+      onChangeText={onChange}
+      readOnly={fixed || bench.frozen}
+      errorId={errorId}
+      placeholder={calculated ? '—' : parameter.presets.length > 0 ? 'Tap or type' : undefined}
+      selectTextOnFocus={row.notPerformed}
+      spellCheck={false}
+      {...(kind === 'numeric' ? { inputMode: 'decimal' } : GROWING)}
+      {...(!long && { ...RETURN_MOVES_ON, onSubmitEditing: () => moveOn(bench, id) })}
+      onFocus={() => {
+        if (!fixed) cursor.active.setState(id);
+        onFocusChange(true);
+      }}
+      onBlur={() => onFocusChange(false)}
+      suffix={
+        unit !== '' &&
+        !wordsOnly && (
+          <Text variant="caption" color="secondary" align="right" style={styles.unit}>
+            {unit}
+          </Text>
+        )
+      }
+      style={style}
+      inputStyle={[
+        kind === 'numeric' ? !wordsOnly && styles.number : [styles.text, growsInBrowser],
+        long && !fixed && styles.paragraphs,
+        !long && row.flag && isAbnormal(row.flag) && styles.flagged,
+        row.flag === 'critical' && styles.critical,
+      ]}
+    />
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  number: { fontFamily: typeface.semibold, fontSize: 17, fontVariant: ['tabular-nums'] },
+  text: { minHeight: TOUCH_TARGET, maxHeight: 100_000, paddingVertical: 13 },
+  paragraphs: { minHeight: 112 },
+  flagged: { fontFamily: typeface.semibold, color: palette.amber },
+  critical: { color: palette.red },
+  unit: { maxWidth: '48%' },
+}));
