@@ -49,7 +49,7 @@ const freeze = ({
   criticalHigh,
 });
 
-export const progressAcross = (parameters: SampleParameter[]): Progress =>
+const progressAcross = (parameters: SampleParameter[]): Progress =>
   countProgress(
     parameters.map((it) => ({
       optional: it.optional,

@@ -249,3 +249,13 @@ test('correcting a patient reflags unverified results and eGFR, and leaves verif
   ]);
   expect(await lab.reportOf(sample.billId)).toMatchObject({ revision: 2 });
 });
+
+test('a bill with no parameters is never verified', async () => {
+  await redefine(await lab.draw(['APTT']), () => []);
+  const sample = await lab.draw(['APTT']);
+  await expect(verifySample(lab.pathologist, sample)).rejects.toMatchObject({
+    code: 'nothing_to_verify',
+  });
+  await enterResults(lab.technician, sample, {});
+  expect(await lab.reportOf(sample.billId)).toMatchObject({ stage: 'pending' });
+});

@@ -56,7 +56,7 @@ export const normalValues = (sample: Sample): { parameterId: string; value: stri
     .filter(({ result, optional, calculated }) => !result && !optional && !calculated)
     .map((parameter) => ({ parameterId: parameter.id, value: normalValue(parameter) }));
 
-export const CONFIRM_VALUES = ['critical_value', 'implausible_value'];
+const CONFIRM_VALUES = ['critical_value', 'implausible_value'];
 
 /** Saves values on the sample's present version. `fill` makes the other blanks normal. */
 export async function enterResults(
