@@ -75,6 +75,8 @@ afterEach(async () => {
   await kill();
   await AsyncStorage.clear();
   phone.secureStore.clear();
+  phone.files.clear();
+  phone.shared = [];
   phone.biometrics = { enrolled: false, matches: true };
 });
 

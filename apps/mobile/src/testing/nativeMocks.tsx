@@ -58,3 +58,10 @@ jest.mock('expo-local-authentication', () => {
     authenticateAsync: async () => ({ success: phone.biometrics.matches }),
   };
 });
+
+jest.mock('expo-file-system', () => jest.requireActual('./memoryFiles'));
+
+jest.mock('expo-sharing', () => {
+  const { phone } = jest.requireActual('./phone');
+  return { shareAsync: async (uri) => void phone.shared.push(uri) };
+});

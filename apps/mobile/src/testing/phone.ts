@@ -1,5 +1,8 @@
 /** The state of the stand-in phone, which tests may read and change. */
 export const phone = {
   secureStore: new Map<string, string>(),
+  files: new Map<string, Uint8Array>(),
+  /** The addresses of the files handed to the share sheet. */
+  shared: [] as string[],
   biometrics: { enrolled: false, matches: true },
 };

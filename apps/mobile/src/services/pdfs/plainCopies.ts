@@ -5,7 +5,11 @@ import type { Pdf } from './pdf';
 const copiesFolder = (): Directory => new Directory(Paths.cache, 'pdfs');
 
 function remove(folder: Directory): void {
-  if (folder.exists) folder.delete();
+  try {
+    if (folder.exists) folder.delete();
+  } catch {
+    // The next start or sign-out tries again, and a stuck file must not stop the app.
+  }
 }
 
 /** The cache is encrypted, but the viewer and other apps can read only a plain file. */

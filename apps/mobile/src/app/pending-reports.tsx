@@ -1,0 +1,1 @@
+export { PendingReportsScreen as default } from '@/components/reports/ReportLists';

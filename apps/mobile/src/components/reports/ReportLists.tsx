@@ -1,0 +1,131 @@
+import type { ListedReport } from '@pathlab/contract';
+import {
+  describePatient,
+  formatDay,
+  REPORT_STAGE_LABELS,
+  REPORT_STAGES,
+  type ReportStage,
+} from '@pathlab/domain';
+import { router } from 'expo-router';
+import { useState, type ComponentProps, type ReactElement } from 'react';
+import { Chip, ChipRow, describeRange, EmptyState, ListRow, SearchField, Text } from '@/components';
+import { PagedScreen, useRoutePeriod } from '@/components/data';
+import { useSettled } from '@/lib/useSettled';
+import { countOf } from '@/lib/wording';
+import { useBranchLabel, useList, useRead, useSession, useToday } from '@/services';
+import { ReportBadge, STAGE_TONES } from './ReportBadge';
+
+function ReportRow({ report }: { report: ListedReport }): ReactElement {
+  const { billId, patient, stage, interim = false, sendAgain = false } = report;
+  return (
+    <ListRow
+      title={patient.name}
+      subtitle={report.itemNames.join(', ')}
+      trailing={stage && <ReportBadge standing={{ stage, interim, sendAgain }} />}
+      chevron={!stage}
+      // A role that is told no stage cannot open the report, but can open the bill.
+      onPress={() => router.push(stage ? `/report/${billId}` : `/bills/${billId}`)}
+    >
+      <Text variant="note" color="faint">
+        {describePatient(patient, report.day)}
+      </Text>
+      <Text variant="mono" color="faint">
+        {report.billNumber}
+      </Text>
+    </ListRow>
+  );
+}
+
+type ListProps = Omit<ComponentProps<typeof PagedScreen<ListedReport>>, 'keyOf' | 'renderItem'>;
+
+function ReportList(props: ListProps): ReactElement {
+  const today = useToday();
+  return (
+    <PagedScreen
+      {...props}
+      keyOf={({ billId }) => billId}
+      sectionOf={({ day }) => (day === today ? 'Today' : formatDay(day, 'ddd D MMM YYYY'))}
+      renderItem={(report) => <ReportRow report={report} />}
+    />
+  );
+}
+
+export function ReportsScreen(): ReactElement {
+  const [search, setSearch] = useState('');
+  const [stage, setStage] = useState<ReportStage>();
+  const q = useSettled(search.trim()) || undefined;
+  const list = useList('listReports', { query: { branchId: useSession().branch.id, q, stage } });
+  const showAll = (): void => {
+    setSearch('');
+    setStage(undefined);
+  };
+
+  return (
+    <ReportList
+      title="Reports"
+      subtitle={useBranchLabel()}
+      list={list}
+      pinned={
+        <>
+          <SearchField
+            label="Search reports"
+            placeholder="Name, phone or bill number"
+            value={search}
+            onChangeText={setSearch}
+          />
+          <ChipRow scroll>
+            {[undefined, ...REPORT_STAGES].map((option) => (
+              <Chip
+                key={option ?? 'all'}
+                role="radio"
+                label={option ? REPORT_STAGE_LABELS[option] : 'All'}
+                tone={option && STAGE_TONES[option]}
+                selected={option === stage}
+                onPress={() => setStage(option)}
+              />
+            ))}
+          </ChipRow>
+        </>
+      }
+      empty={
+        q || stage ? (
+          <EmptyState
+            icon="search-outline"
+            title="No matching reports"
+            message="Check the spelling, or choose another stage."
+            action={{ label: 'Show all reports', onPress: showAll }}
+          />
+        ) : (
+          <EmptyState
+            icon="document-text-outline"
+            title="No reports yet"
+            message="Each bill made in this branch gets a report here."
+          />
+        )
+      }
+    />
+  );
+}
+
+export function PendingReportsScreen(): ReactElement {
+  const query = { branchId: useSession().branch.id, ...useRoutePeriod() };
+  const list = useList('listPendingReports', { query });
+  const count = useRead('getDashboard', { query }).data?.reportsPending;
+  return (
+    <ReportList
+      back
+      title="Reports pending"
+      subtitle={`${describeRange(query, useToday())} · ${useBranchLabel()}`}
+      list={list}
+      header={!!count && <Text variant="heading">{countOf(count, 'report')}</Text>}
+      empty={
+        <EmptyState
+          icon="checkmark-done-outline"
+          tone="green"
+          title="Nothing pending"
+          message="No bill of this period is waiting for results or verification."
+        />
+      }
+    />
+  );
+}

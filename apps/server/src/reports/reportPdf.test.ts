@@ -1,0 +1,221 @@
+import { LIMITS, REVISION_HEADER } from '@pathlab/contract';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { printPdf } from '../pdf/printer';
+import { billPatient } from '../testing/billing';
+import { overlapsOn, readPdf } from '../testing/readPdf';
+import { verifiedBill } from '../testing/reports';
+import { enterResults, fillSample, verifySample } from '../testing/results';
+import { startTestServer } from '../testing/testServer';
+
+const MM = 72 / 25.4;
+
+let server, staff, pathologist;
+beforeAll(async () => {
+  server = await startTestServer();
+  staff = await server.signIn('allroles');
+  pathologist = await server.signIn('pathologist');
+});
+afterAll(() => server.close());
+
+const fetchPdf = (bill, query = {}, user = staff) =>
+  user.api.getReportPdf({ params: { billId: bill.id }, query });
+const read = async (...args) => readPdf(await fetchPdf(...args));
+
+async function comment(sample, text) {
+  const { id, version, tests } = await staff.api.getSample({ params: { id: sample.id } });
+  const comments = [{ testId: tests[0].id, comment: text }];
+  await staff.api.saveResults({ params: { id }, body: { version, values: [], comments } });
+}
+
+test('a report names the lab, patient, referrer and verifier, flags in words, and has no prices', async () => {
+  const bill = await billPatient(staff, ['CBC'], { referrer: 'Dr. S. Rao' });
+  await fillSample(staff, bill.samples[0], { WBC: '18', HB: '11.50' });
+  await verifySample(pathologist, bill.samples[0]);
+  const file = await fetchPdf(bill);
+  const { text } = await readPdf(file);
+
+  expect(file.fileName).toBe(`Report-${bill.number.replaceAll('/', '-')}.pdf`);
+  expect(text).toMatch(/ 18 High \S*µL 4–11\n/);
+  expect(text).toMatch(/Haemoglobin 11\.50 Low g\/dL 12–15\n/);
+  for (const words of [
+    'Sunrise Diagnostics',
+    'Demo',
+    'Asha Verma',
+    '34 years · Female',
+    'Dr. S. Rao',
+    'HAEMATOLOGY',
+    'Specimen: ',
+    'Method: ',
+    'Dr. Meera Iyer\nMBBS, MD (Pathology)\nReg. no. DEMO/2009/1042\nEnd of report',
+  ]) {
+    expect(text).toContain(words);
+  }
+  expect(text).not.toMatch(/₹|Interim|Amended|PREVIEW|To follow/);
+  expect((await fetchPdf(bill)).bytes).toEqual(file.bytes);
+});
+
+test('text is printed exactly as typed, line breaks too', async () => {
+  const typed = 'Titre <1:20 & >10, 5 µm (fixed) \\n ) Tj\nBudget ₹1,23,456.50 <b>%s</b>\nLast line';
+  const bill = await verifiedBill(staff, 'BIOPSY', { MICROSCOPY: typed });
+  expect((await read(bill)).text).toContain(typed);
+});
+
+test('an unverified value or comment is in no PDF that can be shared, only in the preview', async () => {
+  const bill = await billPatient(staff, ['CBC', 'TSH']);
+  const [blood, serum] = bill.samples;
+  await enterResults(staff, blood, { HB: '13.37', WBC: '7.919' });
+  await enterResults(staff, serum, { TSH: '2.718' });
+  await comment(serum, 'Suspect hypothyroidism');
+  await expect(fetchPdf(bill)).rejects.toMatchObject({ status: 422, code: 'nothing_verified' });
+  await verifySample(staff, blood, ['HB']);
+
+  for (const letterhead of [true, false]) {
+    const { text } = await read(bill, { letterhead });
+    expect(text).toContain('13.37');
+    expect(text).toContain('Interim report');
+    expect(text).toContain('To follow');
+    expect(text).not.toMatch(/7\.919|2\.718|Suspect/);
+  }
+
+  const preview = await fetchPdf(bill, { preview: true });
+  const { text, pages } = await readPdf(preview);
+  expect(text).toMatch(/13\.37.*7\.919.*2\.718.*Suspect/s);
+  expect(text).not.toContain('Verified by');
+  for (const page of pages) expect(page.text).toContain('PREVIEW');
+  expect(preview.headers.get(REVISION_HEADER)).toBeNull();
+  const report = await staff.api.getReport({ params: { billId: bill.id } });
+  expect(report.events).toEqual([]);
+  expect((await fetchPdf(bill)).headers.get(REVISION_HEADER)).toBe(String(report.revision));
+});
+
+test('80 parameters and 10,000 characters run over the letterhead, whole and without overlap', async () => {
+  const name = `${'Venkatanarasimharajuvaripeta '.repeat(4)}Rao`;
+  const bill = await billPatient(staff, ['FULLBODY', 'WIDAL', 'DENGUE', 'STOOL', 'BIOPSY'], {
+    patient: { name, ageYears: 61, sex: 'M' },
+  });
+  const words = Array.from({ length: 2000 }, (_, i) => `w${i}${i % 90 === 89 ? '\n' : ' '}`);
+  const long = `${words.join('').slice(0, 9700)}${'q'.repeat(300)}`;
+  for (const sample of bill.samples) {
+    const biopsy = sample.specimen.startsWith('Tissue');
+    await fillSample(staff, sample, biopsy ? { MICROSCOPY: long } : {});
+    await verifySample(biopsy ? pathologist : staff, sample);
+  }
+  const { verified } = await staff.api.getReport({ params: { billId: bill.id } });
+  const { pages, text } = await read(bill, { letterhead: true });
+
+  expect(long).toHaveLength(10_000);
+  expect(verified).toBeGreaterThanOrEqual(80);
+  expect(pages.length).toBeGreaterThan(4);
+  pages.forEach((page, index) => {
+    expect(page.text).toContain(`Page ${index + 1} of ${pages.length}`);
+    for (const fact of ['Venkata', '61 years · Male', bill.number, 'Collected 6', 'Reported 6']) {
+      expect(page.text).toContain(fact);
+    }
+    expect(page.images).toBeGreaterThan(0);
+    expect(overlapsOn(page)).toEqual([]);
+    for (const { top, bottom, left, right } of page.placed) {
+      expect(top).toBeGreaterThan(36 * MM);
+      expect(bottom).toBeLessThan((297 - 22) * MM);
+      expect(left).toBeGreaterThan(39);
+      expect(right).toBeLessThan(557);
+    }
+  });
+  const printed = text.split('\n').filter((line) => /^(w\d|q)/.test(line));
+  expect(printed.join('').replaceAll(' ', '')).toBe(long.replace(/\s/g, ''));
+  expect(text).toContain('Microscopy (continued)');
+  expect(text).toContain('Verified by: Dr. Meera Iyer');
+  expect(text.match(/End of report/g)).toHaveLength(1);
+});
+
+test.each([
+  'लक्ष्मी द्विवेदी',
+  'শ্রীকান্ত চট্টোপাধ্যায়',
+  'કૃષ્ણ ત્રિવેદી',
+  'ਹਰਪ੍ਰੀਤ ਸਿੰਘ',
+  'ପ୍ରଫୁଲ୍ଲ ମହାନ୍ତି',
+  'கோபாலகிருஷ்ணன்',
+  'వెంకటేశ్వర్లు రెడ్డి',
+  'ಕೃಷ್ಣಮೂರ್ತಿ ಗೌಡ',
+  'ഉണ്ണിക്കൃഷ്ണൻ നായർ',
+])('%s prints beside Latin with no missing glyph', async (name) => {
+  const patient = { name: `B/O ${name} (Asha)`, ageYears: 0, sex: 'F' };
+  const bill = await verifiedBill(staff, 'BIOPSY', { IMPRESSION: `${name} ≥ 2 ↑` }, { patient });
+  const [page] = (await read(bill)).pages;
+  expect(page.boxes).toBe(0);
+  expect(page.text).not.toContain('\ufffd');
+  expect(page.text).toContain(name[0]);
+  expect(page.text).toContain('(Asha)');
+});
+
+test('a character that no font has is marked, not dropped', async () => {
+  const bill = await verifiedBill(staff, 'BIOPSY', { IMPRESSION: 'Benign 🙂 lesion' });
+  expect((await read(bill)).text).toContain('Benign \ufffd lesion');
+});
+
+test('a test that was not performed gives its reason, and blank optional rows are left out', async () => {
+  const notDone = { value: 'Not performed', reason: 'Haemolysed sample' };
+  const tsh = await verifiedBill(staff, 'TSH', { TSH: notDone });
+  expect((await read(tsh)).text).toContain('Not performed: Haemolysed sample');
+
+  const bill = await billPatient(staff, ['URINECS']);
+  const sample = await fillSample(staff, bill.samples[0]);
+  await verifySample(staff, sample);
+  const optional = sample.tests[0].parameters.filter(({ optional }) => optional);
+  const { text } = await read(bill);
+  expect(optional.length).toBeGreaterThan(3);
+  for (const { name } of optional) expect(text).not.toContain(name);
+});
+
+test('a reopened result leaves the report until it is verified again, and then it says Amended', async () => {
+  const bill = await verifiedBill(staff, 'CBC', { HB: '12.34' });
+  const desktop = await server.signIn('pathologist', { desktop: true });
+  const { id, version, tests } = await staff.api.getSample({ params: { id: bill.samples[0].id } });
+  const parameterIds = [tests[0].parameters.find(({ code }) => code === 'HB').id];
+  await desktop.api.reopenResults({ params: { id }, body: { version, parameterIds, reason: 'Slip' } });
+  expect((await read(bill)).text).toMatch(/Interim report.*Haemoglobin To follow/s);
+
+  await enterResults(staff, { id }, { HB: '14.32' });
+  await verifySample(staff, { id });
+  const { text } = await read(bill);
+  expect(text).toMatch(/Amended.*14\.32/s);
+  expect(text).not.toMatch(/12\.34|Interim/);
+});
+
+test('an old report keeps the age at collection', async () => {
+  const patient = { name: 'B/O Rekha', birthDate: '2026-12-27', sex: 'F' };
+  const bill = await verifiedBill(staff, 'TSH', { TSH: '3' }, { patient });
+  server.setClock('2027-01-16T02:00:00Z');
+  expect((await read(bill)).text).toContain('10 days · Female');
+});
+
+test('a lab with no letterhead gets plain paper that names it, and the history says so', async () => {
+  const other = await server.signIn('allroles', { orgCode: 'OTHER' });
+  const bill = await verifiedBill(other, 'TSH');
+  const [page] = (await read(bill, { letterhead: true }, other)).pages;
+  expect(page.images).toBe(0);
+  expect(page.text).toMatch(/^\s*Lakeview Pathology\n4 Lake Street/);
+  const report = await other.api.addReportEvent({
+    params: { billId: bill.id },
+    body: { kind: 'printed', letterhead: true },
+  });
+  expect(report).toMatchObject({ hasLetterhead: false, events: [{ letterhead: false }] });
+  await expect(other.api.getLetterhead({})).rejects.toMatchObject({ status: 404 });
+  expect((await staff.api.getLetterhead({})).headers.get('content-type')).toBe('image/jpeg');
+});
+
+test('PDFs beyond the queue are refused, and the queue then works again', async () => {
+  const bill = await verifiedBill(staff, 'TSH');
+  const view = {
+    kind: 'report',
+    stationery: { labName: 'Lab', contactLines: [], branchName: '', demo: false, letterhead: null },
+    heading: { title: 'Report', datedAt: bill.createdAt, notices: [], identity: [[], []] },
+    departments: [],
+    signatories: [],
+  };
+  const burst = await Promise.allSettled(
+    Array.from({ length: LIMITS.waitingPdfs + 10 }, () => printPdf(view)),
+  );
+  expect(burst[LIMITS.waitingPdfs - 1].status).toBe('fulfilled');
+  expect(burst.at(-1).reason).toMatchObject({ status: 429, code: 'rate_limited' });
+  expect((await read(bill)).text).toContain('End of report');
+});
