@@ -5,7 +5,7 @@ import { allowed, type Context } from '../http/context';
 import type { FileReply, Parsed } from '../http/handler';
 import { printPdf } from '../pdf/printer';
 import type { DocumentView } from '../pdf/views';
-import { loadSamples, onBill } from '../results/loadSamples';
+import { loadBillTests } from '../results/openSample';
 import { loadReport } from './loadReport';
 import { receiptContent } from './receiptView';
 import { reportContent, verifierIds } from './reportView';
@@ -24,17 +24,14 @@ export async function getReportPdf(
 ): Promise<FileReply> {
   const { preview = false, letterhead = false } = query;
   ctx.requireAccess([preview ? 'previewReports' : 'shareReports']);
-  const [report, samples] = await Promise.all([
-    loadReport(ctx, billId),
-    loadSamples(ctx, onBill(billId)),
-  ]);
+  const [report, tests] = await Promise.all([loadReport(ctx, billId), loadBillTests(ctx, billId)]);
   if (!preview || report.cancelled) allowed(checkShareable(report));
   const [stationery, signatories] = await Promise.all([
     loadStationery(ctx, report.branchId, letterhead),
     // A signature must never sit under a value that its owner has not verified.
-    preview ? [] : loadSignatories(ctx, verifierIds(samples)),
+    preview ? [] : loadSignatories(ctx, verifierIds(tests)),
   ]);
-  const content = reportContent(report, samples, preview);
+  const content = reportContent(report, tests, preview);
   const view: DocumentView = { kind: 'report', stationery, signatories, ...content };
   if (preview) return pdfReply('Preview', report.billNumber, view);
   return {

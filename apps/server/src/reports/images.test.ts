@@ -13,7 +13,9 @@ beforeAll(async () => {
 afterAll(() => server.close());
 
 const png = (width, height, background) =>
-  sharp({ create: { width, height, channels: 4, background } }).png().toBuffer();
+  sharp({ create: { width, height, channels: 4, background } })
+    .png()
+    .toBuffer();
 
 const stored = (upload, kind) =>
   server.db.write(labId, async (tx) => {
@@ -23,7 +25,10 @@ const stored = (upload, kind) =>
   });
 
 const redAndGreenAt = async (image, left, top) => [
-  ...(await image.clone().extract({ left, top, width: 1, height: 1 }).raw().toBuffer()).subarray(0, 2),
+  ...(await image.clone().extract({ left, top, width: 1, height: 1 }).raw().toBuffer()).subarray(
+    0,
+    2,
+  ),
 ];
 
 test('a banner becomes the top of a white A4 page', async () => {

@@ -55,7 +55,8 @@ test('a report names the lab, patient, referrer and verifier, flags in words, an
 });
 
 test('text is printed exactly as typed, line breaks too', async () => {
-  const typed = 'Titre <1:20 & >10, 5 µm (fixed) \\n ) Tj\nBudget ₹1,23,456.50 <b>%s</b>\nLast line';
+  const typed =
+    'Titre <1:20 & >10, 5 µm (fixed) \\n ) Tj\nBudget ₹1,23,456.50 <b>%s</b>\nLast line';
   const bill = await verifiedBill(staff, 'BIOPSY', { MICROSCOPY: typed });
   expect((await read(bill)).text).toContain(typed);
 });
@@ -171,7 +172,10 @@ test('a reopened result leaves the report until it is verified again, and then i
   const desktop = await server.signIn('pathologist', { desktop: true });
   const { id, version, tests } = await staff.api.getSample({ params: { id: bill.samples[0].id } });
   const parameterIds = [tests[0].parameters.find(({ code }) => code === 'HB').id];
-  await desktop.api.reopenResults({ params: { id }, body: { version, parameterIds, reason: 'Slip' } });
+  await desktop.api.reopenResults({
+    params: { id },
+    body: { version, parameterIds, reason: 'Slip' },
+  });
   expect((await read(bill)).text).toMatch(/Interim report.*Haemoglobin To follow/s);
 
   await enterResults(staff, { id }, { HB: '14.32' });

@@ -1,4 +1,4 @@
-import type { Sample, SampleParameter, SampleTest } from '@pathlab/contract';
+import type { SampleParameter, SampleTest } from '@pathlab/contract';
 import {
   describePatient,
   describeTube,
@@ -10,7 +10,7 @@ import {
   type Instant,
 } from '@pathlab/domain';
 import type { Fact, ReportView, ResultRow, TestSection } from '../pdf/views';
-import type { StoredSample } from '../results/loadSamples';
+import type { BillTest } from '../results/openSample';
 import type { StoredReport } from './loadReport';
 
 const TO_FOLLOW = 'To follow';
@@ -49,19 +49,18 @@ const verifications = (tests: SampleTest[]): { id: string; name: string; at: Ins
         : [],
     );
 
-export const verifierIds = (samples: Sample[]): string[] => [
-  ...new Set(verifications(samples.flatMap(({ tests }) => tests)).map(({ id }) => id)),
+export const verifierIds = (tests: SampleTest[]): string[] => [
+  ...new Set(verifications(tests).map(({ id }) => id)),
 ];
 
 function testSection(
-  test: SampleTest,
-  sample: Sample,
+  test: BillTest,
   shown: { preview: boolean; collectedAt: Instant; severalVerifiers: boolean },
 ): TestSection {
   const verifiers = [...new Set(verifications([test]).map(({ name }) => name))].join(', ');
   const details = [
-    `Specimen: ${describeTube(sample)}`,
-    sample.collectedAt !== shown.collectedAt && `Collected: ${formatInstant(sample.collectedAt)}`,
+    `Specimen: ${describeTube(test)}`,
+    test.collectedAt !== shown.collectedAt && `Collected: ${formatInstant(test.collectedAt)}`,
     test.method && `Method: ${test.method}`,
     shown.severalVerifiers && verifiers && `Verified by: ${verifiers}`,
   ];
@@ -85,20 +84,16 @@ function testSection(
 /** A report's words. Only a preview shows a value that is not verified. */
 export function reportContent(
   report: StoredReport,
-  samples: StoredSample[],
+  tests: BillTest[],
   preview: boolean,
 ): Pick<ReportView, 'heading' | 'departments'> {
   const { patient, billedAt } = report;
-  const placed = samples
-    .flatMap((sample) => sample.tests.map((test) => ({ sample, test })))
-    .sort((a, b) => a.test.position - b.test.position);
-  const tests = placed.map(({ test }) => test);
-  const [collectedAt = billedAt] = samples.map((sample) => sample.collectedAt).sort();
+  const [collectedAt = billedAt] = tests.map((test) => test.collectedAt).sort();
   const reportedAt = verifications(tests)
     .map(({ at }) => at)
     .sort()
     .at(-1);
-  const shown = { preview, collectedAt, severalVerifiers: verifierIds(samples).length > 1 };
+  const shown = { preview, collectedAt, severalVerifiers: verifierIds(tests).length > 1 };
   const notices = [
     preview
       ? 'Preview, not for the patient'
@@ -126,9 +121,9 @@ export function reportContent(
     },
     departments: [...new Set(tests.map(({ department }) => department))].map((name) => ({
       name,
-      tests: placed
-        .filter(({ test }) => test.department === name)
-        .map(({ test, sample }) => testSection(test, sample, shown)),
+      tests: tests
+        .filter((test) => test.department === name)
+        .map((test) => testSection(test, shown)),
     })),
   };
 }

@@ -10,7 +10,10 @@ export async function verifiedBill(
   values: ValuesByCode = {},
   body: Parameters<typeof billPatient>[2] = {},
 ): Promise<Bill> {
-  const bill = await billPatient(user, [code], { discount: { kind: 'percent', value: 100 }, ...body });
+  const bill = await billPatient(user, [code], {
+    discount: { kind: 'percent', value: 100 },
+    ...body,
+  });
   await fillSample(user, bill.samples[0]!, values);
   await verifySample(user, bill.samples[0]!);
   return bill;

@@ -35,7 +35,10 @@ function OpenReport({ report, read }: { report: Report; read: Read<Report> }): R
   const letterhead = wantsLetterhead && report.hasLetterhead;
   const file = useFile(
     'getReportPdf',
-    { params: { billId: report.billId }, query: { letterhead, preview: copy === 'preview' } },
+    {
+      params: { billId: report.billId },
+      query: { letterhead: String(letterhead), preview: String(copy === 'preview') },
+    },
     { enabled: copy !== undefined },
   );
 
@@ -97,7 +100,7 @@ function OpenReport({ report, read }: { report: Report; read: Read<Report> }): R
       back
       scroll={false}
       title="Report"
-      subtitle={useBranchLabel()}
+      subtitle={useBranchLabel(report.branchId)}
       actions={copy ? [zoomButton] : []}
       pinned={header}
       footer={copy && footer}
