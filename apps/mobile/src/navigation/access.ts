@@ -33,6 +33,12 @@ export const SCREENS = {
 
   'suppliers/index': ['viewSuppliers'],
   'suppliers/[id]/index': ['viewSuppliers'],
+  'suppliers/[id]/ledger': ['viewSuppliers'],
+  'suppliers/[id]/prices': ['viewSuppliers'],
+  'suppliers/new': ['editSuppliers'],
+  'suppliers/[id]/edit': ['editSuppliers'],
+  'suppliers/[id]/purchase': ['editSuppliers'],
+  'suppliers/[id]/payment': ['editSuppliers'],
   'mother-labs': ['viewSuppliers'],
   mis: ['viewBooks'],
   books: ['viewBooks'],

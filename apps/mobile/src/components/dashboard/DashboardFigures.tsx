@@ -67,6 +67,7 @@ export function DashboardFigures(props: { figures: Dashboard; range: DayRange })
           })}
           {moneyTile(due, {
             label: 'Due',
+            wide: true,
             icon: 'hourglass-outline',
             color: due ? 'amber' : undefined,
             onPress: opens('/bills', { filter: 'due' }),

@@ -15,6 +15,8 @@ interface FigureProps {
   color?: ColorName;
   icon?: IconName;
   onPress?: () => void;
+  /** For a tile with a whole row to itself, whose figure need not shrink. */
+  wide?: boolean;
   testID?: string;
 }
 
@@ -48,7 +50,7 @@ function Figure(props: FigureProps & { hero: boolean }): ReactElement {
         {onPress && <Icon name="chevron-forward" size={14} color="faint" />}
       </Row>
       <Text
-        variant={sizeFor(value, hero)}
+        variant={props.wide ? 'figure' : sizeFor(value, hero)}
         tabular
         color={color}
         maxFontSizeMultiplier={hero ? 1.1 : 2}

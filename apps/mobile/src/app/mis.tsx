@@ -1,0 +1,1 @@
+export { MisScreen as default } from '@/components/books/MisScreen';

@@ -1,0 +1,1 @@
+export { MotherLabsScreen as default } from '@/components/suppliers/SupplierListScreen';

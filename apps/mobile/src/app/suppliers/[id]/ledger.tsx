@@ -1,0 +1,1 @@
+export { SupplierLedgerScreen as default } from '@/components/suppliers/SupplierLedgerScreen';

@@ -1,0 +1,1 @@
+export { SupplierPaymentScreen as default } from '@/components/suppliers/EntryScreen';

@@ -1,0 +1,1 @@
+export { NewSupplierScreen as default } from '@/components/suppliers/SupplierFormScreens';

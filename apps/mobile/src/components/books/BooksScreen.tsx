@@ -1,0 +1,115 @@
+import { BOOKS, formatDay, formatRupees, type Account, type Book } from '@pathlab/domain';
+import { useState, type ReactElement } from 'react';
+import {
+  Card,
+  DateRangeControl,
+  Divider,
+  EmptyState,
+  KeyValue,
+  PickerSheet,
+  Segments,
+  SelectField,
+} from '@/components';
+import { PagedScreen, useChosenPeriod } from '@/components/data';
+import { useBranchLabel, useList, useRead, useSession, useToday } from '@/services';
+import { BookRow } from './BookRow';
+import { describeBalance } from './describeBalance';
+
+const BOOK_LABELS: Record<Book, string> = {
+  day: 'Day',
+  cash: 'Cash',
+  bank: 'Bank',
+  vouchers: 'Vouchers',
+  ledger: 'Ledger',
+};
+const BOOK_OPTIONS = BOOKS.map((value) => ({ value, label: BOOK_LABELS[value] }));
+
+export function BooksScreen(): ReactElement {
+  const branchId = useSession().branch.id;
+  const today = useToday();
+  const [book, setBook] = useState<Book>('day');
+  const [account, setAccount] = useState<Account>('receivables');
+  const [range, setRange] = useChosenPeriod();
+  const isLedger = book === 'ledger';
+  const list = useList('getBook', {
+    params: { book },
+    query: { branchId, ...range, ...(isLedger && { account }) },
+  });
+  const sums = list.data;
+  // A voucher's debit row names both its accounts, so its credit row would only repeat it.
+  const items = book === 'vouchers' ? list.items.filter(({ debit }) => debit > 0) : list.items;
+
+  return (
+    <PagedScreen
+      back
+      title="Books"
+      subtitle={useBranchLabel()}
+      pinned={<Segments label="Book" options={BOOK_OPTIONS} value={book} onChange={setBook} />}
+      list={{ ...list, items }}
+      header={
+        <>
+          <DateRangeControl value={range} today={today} onChange={setRange} />
+          {isLedger && <AccountPicker value={account} onChange={setAccount} />}
+          {sums && book === 'vouchers' && (
+            <Card>
+              <KeyValue label="Total debits" value={formatRupees(sums.debits)} />
+              <KeyValue label="Total credits" value={formatRupees(sums.credits)} />
+            </Card>
+          )}
+          {sums && book !== 'vouchers' && (
+            <Card>
+              <KeyValue label="Brought forward" value={describeBalance(book, sums.opening)} />
+              <KeyValue
+                label={isLedger ? 'Debits' : 'Money in'}
+                value={formatRupees(sums.debits)}
+              />
+              <KeyValue
+                label={isLedger ? 'Credits' : 'Money out'}
+                value={formatRupees(sums.credits)}
+              />
+              <Divider />
+              <KeyValue
+                strong
+                testID="closing"
+                label="Closing balance"
+                value={describeBalance(book, sums.closing)}
+              />
+            </Card>
+          )}
+        </>
+      }
+      keyOf={({ id }) => id}
+      sectionOf={({ date }) => formatDay(date, 'ddd D MMM YYYY')}
+      renderItem={(entry) => <BookRow book={book} entry={entry} />}
+      empty={
+        <EmptyState
+          icon="book-outline"
+          title="No entries in this period"
+          message="Choose another day or range."
+        />
+      }
+    />
+  );
+}
+
+function AccountPicker(props: {
+  value: Account;
+  onChange: (account: Account) => void;
+}): ReactElement {
+  const [open, setOpen] = useState(false);
+  const accounts = useRead('listAccounts', {}).data?.items ?? [];
+  const options = accounts.map(({ account, name }) => ({ value: account, label: name }));
+  const chosen = options.find(({ value }) => value === props.value);
+  return (
+    <>
+      <SelectField label="Account" value={chosen?.label} onPress={() => setOpen(true)} />
+      <PickerSheet
+        {...props}
+        title="Account"
+        options={options}
+        visible={open}
+        onClose={() => setOpen(false)}
+      />
+    </>
+  );
+}

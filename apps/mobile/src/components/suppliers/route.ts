@@ -1,0 +1,11 @@
+import type { Supplier } from '@pathlab/contract';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useRead, type Read } from '@/services';
+
+export const useRouteSupplierId = (): string => useLocalSearchParams<{ id: string }>().id;
+
+export const useRouteSupplier = (): Read<Supplier> =>
+  useRead('getSupplier', { params: { id: useRouteSupplierId() } });
+
+/** Leaves a form for the supplier's page, whether or not that page is behind it. */
+export const showSupplier = ({ id }: Supplier): void => router.dismissTo(`/suppliers/${id}`);
