@@ -4,6 +4,7 @@ import Papa from 'papaparse';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 import { startTestServer, type TestServer, type TestUser } from '../testing';
 import { billPatient } from '../testing/billing';
+import { enterResults, verifySample } from '../testing/results';
 import { createLab } from './newLab';
 import { defused } from './spreadsheet/grid';
 import { download, exported, problemsOf, refusalOf, upload } from './testing/sheets';
@@ -257,10 +258,7 @@ it('changes neither a saved bill nor a verified result when masters change', asy
   const { api } = owner;
   const bill = await billPatient(owner, ['THYROID']);
   const params = { id: bill.samples[0]!.id };
-  const { version, tests } = await api.getSample({ params });
-  const values = tests.map(({ parameters }) => ({ parameterId: parameters[0]!.id, value: '4.5' }));
-  const saved = await api.saveResults({ params, body: { version, values: values.slice(-1) } });
-  await api.verifyResults({ params, body: { version: saved.version } });
+  await verifySample(owner, await enterResults(owner, params, { TSH: '4.5' }));
   const records = async () => {
     const test = (await api.getSample({ params })).tests.at(-1)!;
     const { name, unit, refLow, refHigh, refText, result } = test.parameters[0]!;
