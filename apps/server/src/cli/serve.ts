@@ -4,7 +4,8 @@ import { createDatabase, transact } from '../db/database';
 import type { Driver } from '../db/driver';
 import { migrate } from '../db/migrate';
 import { connectPostgres } from '../db/postgres';
-import { DEMO_PASSWORD, DEMO_USERNAMES, seedDemoLabs } from '../demo/labs';
+import { DEMO_PASSWORD, DEMO_USERNAMES } from '../demo/labs';
+import { seedDemo } from '../demo/seed';
 import { buildServer } from '../http/server';
 import type { Services } from '../services';
 import { isLoopback } from './loopback';
@@ -18,7 +19,7 @@ const servicesOn = (driver: Driver): Services => ({
 async function fillWithDemo(driver: Driver): Promise<void> {
   console.log('Making the demo labs…');
   await migrate(driver);
-  await seedDemoLabs(servicesOn(driver));
+  await seedDemo(servicesOn(driver));
 }
 
 async function openDemoFolder(folder: string): Promise<Driver> {

@@ -1,26 +1,12 @@
 import type { LabApi, Sample, SampleParameter } from '@pathlab/contract';
 import type { Entry } from '@pathlab/domain';
+import { normalValues } from '../demo/normalValues';
 
 type Staff = { api: LabApi };
 type SampleRef = { id: string };
 
 /** By parameter code. Where two tests share a code, write "STOOL.COLOUR". */
 export type ValuesByCode = Record<string, string | Entry>;
-
-// Values that a formula or a total ties together, so the middle of each range would not do.
-const TYPICAL: Record<string, string> = {
-  NEUT: '60',
-  LYMPH: '30',
-  MONO: '6',
-  EOS: '3',
-  BASO: '1',
-  CHOL: '170',
-  TG: '110',
-  HDL: '55',
-  TBIL: '0.8',
-  DBIL: '0.2',
-  SG: '1.015',
-};
 
 export function parameterOf(sample: Sample, code: string): SampleParameter {
   const match = sample.tests
@@ -31,30 +17,6 @@ export function parameterOf(sample: Sample, code: string): SampleParameter {
   if (!match) throw new Error(`The sample has no parameter ${code}`);
   return match;
 }
-
-function normalValue({
-  code,
-  kind,
-  presets,
-  templates,
-  refLow,
-  refHigh,
-  plausibleLow,
-}: SampleParameter): string {
-  if (kind === 'text') {
-    const preset = presets.find(({ flag }) => flag === 'normal') ?? presets[0];
-    return preset?.value ?? templates[0]?.text ?? 'Unremarkable';
-  }
-  const low = refLow ?? plausibleLow ?? 0;
-  return TYPICAL[code] ?? String(Number(((low + (refHigh ?? low * 1.2)) / 2).toPrecision(3)));
-}
-
-/** A plausible, normal value for each required parameter that is blank and not calculated. */
-export const normalValues = (sample: Sample): { parameterId: string; value: string }[] =>
-  sample.tests
-    .flatMap(({ parameters }) => parameters)
-    .filter(({ result, optional, calculated }) => !result && !optional && !calculated)
-    .map((parameter) => ({ parameterId: parameter.id, value: normalValue(parameter) }));
 
 const CONFIRM_VALUES = ['critical_value', 'implausible_value'];
 
