@@ -34,7 +34,8 @@ export function ResultEntry({ read, latest, fresh }: Props): ReactElement {
 
   const done = (message: string): void => {
     setWorked(true);
-    showToast(message);
+    // It names the patient, as it may still be on show over the next sample.
+    showToast(`${message} for ${latest.patient.name}`);
   };
   const { sample, form, outdated, accept } = useHeldSample(latest, {
     fresh,
@@ -47,7 +48,7 @@ export function ResultEntry({ read, latest, fresh }: Props): ReactElement {
     onSaved(verified) {
       accept(verified);
       setSheet(null);
-      done('Verified and locked');
+      done('Results verified');
     },
   });
   const saveStatus = useFormStatus(form);
@@ -125,7 +126,7 @@ export function ResultEntry({ read, latest, fresh }: Props): ReactElement {
         <ReadNotice read={read} />
         <DraftNotice form={form} />
         {sample.tests.map((it) => (
-          <TestSection key={it.id} test={it} onTestOptions={setTest} onOptions={setParameter} />
+          <TestSection key={it.id} test={it} onNotPerformed={setTest} onOptions={setParameter} />
         ))}
         {sample.tests.length === 0 && (
           <EmptyState

@@ -27,7 +27,8 @@ export interface Difference {
   mineNote?: string;
 }
 
-export type Choices = Readonly<Record<string, 'theirs' | 'mine' | undefined>>;
+export type Side = 'theirs' | 'mine';
+export type Choices = Readonly<Record<string, Side | undefined>>;
 
 const BLANK = 'Blank';
 

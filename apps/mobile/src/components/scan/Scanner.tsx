@@ -44,7 +44,7 @@ export function Scanner({
               mono
               selectTextOnFocus
               label={fieldLabel}
-              placeholder="Or type it here"
+
               autoCapitalize="characters"
               enterKeyHint="go"
               value={typed}

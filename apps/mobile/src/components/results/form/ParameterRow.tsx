@@ -22,6 +22,7 @@ import { ValueField } from './ValueField';
 
 /** Beyond these, a field beside its name would be too narrow, and takes a line of its own. */
 const NARROW_TEXT = 26;
+const NARROW_UNIT = 4;
 const NARROW_FONT_SCALE = 1.3;
 
 interface Props {
@@ -43,10 +44,16 @@ export const ParameterRow = memo(function ParameterRow({ parameter, onOptions }:
   const error = saveError ? (row.refusal ?? saveError) : typing ? undefined : row.refusal;
   // A saved value folds its choices away, which keeps a finished sample short to read through.
   const unfolded = open && (!parameter.result || row.unsaved || focus !== 'never');
-  const prose = kind === 'text' && (presets.length === 0 || parameter.multiple || parameter.long);
+  const prose =
+    kind === 'text' &&
+    (presets.length === 0 ||
+      parameter.multiple ||
+      parameter.long ||
+      parameter.unit.length > NARROW_UNIT);
   const wide =
     prose || row.value.length > NARROW_TEXT || PixelRatio.getFontScale() > NARROW_FONT_SCALE;
-  const setValue = (value: string): void => enter({ value, markedAbnormal: row.markedAbnormal });
+  const setValue = (value: string): void =>
+    enter({ value, markedAbnormal: row.markedAbnormal && value !== '' });
 
   return (
     <View style={styles.row} testID={`row-${parameter.code}`}>
@@ -60,13 +67,17 @@ export const ParameterRow = memo(function ParameterRow({ parameter, onOptions }:
             <Text variant="rowTitle" style={styles.name}>
               {parameter.name}
             </Text>
-            <Icon name="chevron-down" size={13} color="faint" />
+            <Icon
+              name={calculated ? 'calculator-outline' : 'chevron-down'}
+              size={13}
+              color="faint"
+            />
           </Row>
-          <Row gap="xs" spread wrap style={styles.judgement}>
+          <Row gap="xs" spread style={styles.judgement}>
             <Text variant="note" color="secondary" tabular style={styles.name}>
               {joinParts(
-                refText && refText !== NO_RANGE ? `Ref ${refText}` : refText,
-                calculated && 'Calculated',
+                refText && refText !== NO_RANGE ? `Ref: ${refText}` : refText,
+
                 parameter.optional && 'Optional',
               )}
             </Text>
@@ -103,9 +114,13 @@ export const ParameterRow = memo(function ParameterRow({ parameter, onOptions }:
       )}
       {unfolded && !row.notPerformed && (
         <>
-          <PresetChips parameter={parameter} value={row.value} onChange={setValue} />
+          <PresetChips
+            parameter={parameter}
+            value={row.value}
+            onChange={(value) => enter({ value })}
+          />
           <TemplateChips parameter={parameter} value={row.value} onChange={setValue} />
-          {row.mayMark && (
+          {row.mayMark && (row.markedAbnormal || !parameter.options.includes(row.value)) && (
             <SwitchRow
               label="Mark as abnormal"
               value={row.markedAbnormal}

@@ -2,7 +2,7 @@ import type { SampleParameter, SampleTest } from '@pathlab/contract';
 import { fillBlanksWithNormal, isCommentLocked } from '@pathlab/domain';
 import { Fragment, memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge, Banner, Button, Column, Field, IconButton, Row, Text } from '@/components';
+import { Badge, Banner, Button, Column, Field, Row, Text } from '@/components';
 import { useFormValue } from '@/services';
 import { space } from '@/theme';
 import { commentPath, evaluationOf, withComment } from '../draft';
@@ -12,13 +12,13 @@ import { ParameterRow } from './ParameterRow';
 
 interface Props {
   test: SampleTest;
-  onTestOptions: (test: SampleTest) => void;
+  onNotPerformed: (test: SampleTest) => void;
   onOptions: (parameter: SampleParameter) => void;
 }
 
 type OfTest = Pick<Props, 'test'>;
 
-export const TestSection = memo(function TestSection({ test, onTestOptions, onOptions }: Props) {
+export const TestSection = memo(function TestSection({ test, onNotPerformed, onOptions }: Props) {
   const lastOfDifferential = test.parameters.filter(({ differential }) => differential).at(-1);
   const unfinished = test.parameters.some(({ result, optional }) => !result && !optional);
   return (
@@ -33,14 +33,6 @@ export const TestSection = memo(function TestSection({ test, onTestOptions, onOp
           </Text>
         </View>
         {!!test.amendedAt && <Badge label="Amended" tone="purple" />}
-        {unfinished && (
-          <IconButton
-            icon="ban-outline"
-            variant="quiet"
-            label={`Could not perform ${test.name}`}
-            onPress={() => onTestOptions(test)}
-          />
-        )}
       </Row>
       {test.fillNormal && unfinished && <FillNormal test={test} />}
       {test.parameters.map((parameter) => (
@@ -49,7 +41,19 @@ export const TestSection = memo(function TestSection({ test, onTestOptions, onOp
           {parameter === lastOfDifferential && <DifferentialNotice test={test} />}
         </Fragment>
       ))}
-      <Comment test={test} />
+      <Row gap="xs" wrap spread>
+        <Comment test={test} />
+        {unfinished && (
+          <Button
+            variant="quiet"
+            icon="ban-outline"
+            label="Not performed"
+            aria-label={`Not performed: ${test.name}`}
+            onPress={() => onNotPerformed(test)}
+            style={styles.inline}
+          />
+        )}
+      </Row>
     </View>
   );
 });
@@ -138,6 +142,6 @@ const styles = StyleSheet.create({
   heading: { paddingBottom: space.md },
   fill: { flex: 1, gap: 2 },
   above: { marginBottom: space.md },
-  below: { marginTop: space.sm, marginBottom: space.md },
-  inline: { alignSelf: 'flex-start', marginLeft: -space.md },
+  below: { width: '100%', marginTop: space.sm, marginBottom: space.md },
+  inline: { paddingHorizontal: 0 },
 });

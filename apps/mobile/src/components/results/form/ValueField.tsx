@@ -9,7 +9,11 @@ import type { RowState } from './useRow';
 
 // Text wraps and its field grows, so that no part of a result is ever out of sight.
 const GROWING: TextInputProps = { multiline: true, scrollEnabled: false };
-const growsInBrowser: object | false = Platform.OS === 'web' && { fieldSizing: 'content' };
+// On a phone, the field and the screen see to these themselves.
+const inBrowser: object | false = Platform.OS === 'web' && {
+  fieldSizing: 'content',
+  scrollMarginBlock: 72,
+};
 // A browser's multi-line field submits only if it also blurs.
 const RETURN_MOVES_ON: TextInputProps = {
   enterKeyHint: 'next',
@@ -40,6 +44,7 @@ export function ValueField({
   const { cursor } = bench;
   const { id, kind, long, unit, calculated } = parameter;
   const fixed = calculated || isVerified(parameter);
+  const hasChoices = parameter.presets.length > 0 && unit === '' && !fixed;
   const wordsOnly = row.notPerformed || row.reason !== '';
 
   return (
@@ -54,7 +59,7 @@ export function ValueField({
       onChangeText={onChange}
       readOnly={fixed || bench.frozen}
       errorId={errorId}
-      placeholder={calculated ? '—' : parameter.presets.length > 0 ? 'Tap or type' : undefined}
+      placeholder={calculated ? 'Auto' : hasChoices ? 'Tap or type' : undefined}
       selectTextOnFocus={row.notPerformed}
       spellCheck={false}
       {...(kind === 'numeric' ? { inputMode: 'decimal' } : GROWING)}
@@ -74,7 +79,8 @@ export function ValueField({
       }
       style={style}
       inputStyle={[
-        kind === 'numeric' ? !wordsOnly && styles.number : [styles.text, growsInBrowser],
+        inBrowser,
+        kind === 'numeric' ? !wordsOnly && styles.number : styles.text,
         long && !fixed && styles.paragraphs,
         !long && row.flag && isAbnormal(row.flag) && styles.flagged,
         row.flag === 'critical' && styles.critical,

@@ -1,7 +1,7 @@
 import type { Sample } from '@pathlab/contract';
 import { useState, type ReactElement } from 'react';
-import { Button, Card, Column, ConflictBoxes, ListRow, Sheet, Text } from '@/components';
-import { differencesOf, type Choices, type Difference } from '../differences';
+import { Button, Card, Column, ConflictBoxes, ListRow, Row, Sheet, Text } from '@/components';
+import { differencesOf, type Choices, type Difference, type Side } from '../differences';
 import { holdsInput } from '../draft';
 import { useBench } from '../form/bench';
 
@@ -22,9 +22,13 @@ export function ReviewSheet({ visible, latest, onClose, onAccept }: Props): Reac
   const { reviewed = latest, choices = {} } = review ?? {};
   const differences = review ? differencesOf(sample, reviewed, form.get()) : [];
   const added = differences.filter(({ kind }) => kind === 'added');
-  const undecided = differences.filter(
-    ({ id, kind }) => kind === 'contested' && !choices[id],
-  ).length;
+  const contested = differences.filter(({ kind }) => kind === 'contested').map(({ id }) => id);
+  const undecided = contested.filter((id) => !choices[id]).length;
+  const choose = (ids: string[], side: Side): void =>
+    setReview({
+      reviewed,
+      choices: { ...choices, ...Object.fromEntries(ids.map((id) => [id, side])) },
+    });
 
   return (
     <Sheet
@@ -43,6 +47,22 @@ export function ReviewSheet({ visible, latest, onClose, onAccept }: Props): Reac
         />
       }
     >
+      {contested.length > 2 && (
+        <Row>
+          <Button
+            grow
+            variant="secondary"
+            label="Use all saved"
+            onPress={() => choose(contested, 'theirs')}
+          />
+          <Button
+            grow
+            variant="secondary"
+            label="Keep all mine"
+            onPress={() => choose(contested, 'mine')}
+          />
+        </Row>
+      )}
       {differences
         .filter(({ kind }) => kind !== 'added')
         .map((difference) => (
@@ -50,9 +70,7 @@ export function ReviewSheet({ visible, latest, onClose, onAccept }: Props): Reac
             key={difference.id}
             difference={difference}
             chosen={choices[difference.id]}
-            onChoose={(side) =>
-              setReview({ reviewed, choices: { ...choices, [difference.id]: side } })
-            }
+            onChoose={(side) => choose([difference.id], side)}
           />
         ))}
       {added.length > 0 && (
@@ -82,7 +100,7 @@ export function ReviewSheet({ visible, latest, onClose, onAccept }: Props): Reac
 interface ComparisonProps {
   difference: Difference;
   chosen: Choices[string];
-  onChoose: (side: 'theirs' | 'mine') => void;
+  onChoose: (side: Side) => void;
 }
 
 function Comparison({ difference, chosen, onChoose }: ComparisonProps): ReactElement {
