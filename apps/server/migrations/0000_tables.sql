@@ -478,7 +478,7 @@ ALTER TABLE "report_events" ADD CONSTRAINT "report_events_bill_fk" FOREIGN KEY (
 ALTER TABLE "report_events" ADD CONSTRAINT "report_events_user_fk" FOREIGN KEY ("lab_id","user_id") REFERENCES "public"."users"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "audit_log_record" ON "audit_log" USING btree ("lab_id","record_id");--> statement-breakpoint
 CREATE INDEX "bills_by_day" ON "bills" USING btree ("lab_id","branch_id","day","id");--> statement-breakpoint
-CREATE INDEX "bills_by_patient" ON "bills" USING btree ("lab_id","patient_id","day","branch_id");--> statement-breakpoint
+CREATE INDEX "bills_by_patient" ON "bills" USING btree ("lab_id","patient_id","day","branch_id","id");--> statement-breakpoint
 CREATE INDEX "bills_due" ON "bills" USING btree ("lab_id","branch_id","day","id","status") WHERE due > 0;--> statement-breakpoint
 CREATE INDEX "bills_with_advance" ON "bills" USING btree ("lab_id","payer_id","branch_id") WHERE advance > 0;--> statement-breakpoint
 CREATE INDEX "payments_by_bill" ON "payments" USING btree ("lab_id","bill_id");--> statement-breakpoint

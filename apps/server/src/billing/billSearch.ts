@@ -1,14 +1,12 @@
 import { billNumber, financialYear, shiftDay } from '@pathlab/domain';
-import { or, sql, type SQL } from 'drizzle-orm';
+import { or, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../db/queries';
 import { bills } from '../db/schema';
 import type { Context } from '../http/context';
-import { allMatches, holdsAll, latestMatches, searchFragments } from '../patients/search';
+import { patientMatches, searchFragments } from '../patients/search';
 
 const BILL_NUMBER = /^(?:([A-Z\d]{1,3})\/)?(?:(\d\d-\d\d)\/)?(\d{1,6})$/;
 const YEARS_SEARCHED = 20;
-/** With this many matches among the latest patients, walking the bills fills a page sooner. */
-const COMMON_NAME = 20;
 
 /** The full numbers that "123", "26-27/123" or "mn/26-27/000123" could mean. */
 function numbersMeant(ctx: Context, typed: string): string[] {
@@ -28,9 +26,5 @@ export async function billsMatching(ctx: Context, typed = ''): Promise<SQL | und
   const byNumber = numbers.length > 0 ? isAnyOf(bills.number, numbers) : undefined;
   // A few digits mean a bill, though they are part of many phone numbers too.
   if (byNumber && typed.length < 4) return byNumber;
-  const common = (await latestMatches(ctx.tx, fragments, COMMON_NAME)).length === COMMON_NAME;
-  const byPatient = common
-    ? sql`(select ${holdsAll(fragments)} from patients named where named.id = ${bills.patientId})`
-    : sql`${bills.patientId} = any(${allMatches(fragments)})`;
-  return or(byNumber, byPatient);
+  return or(byNumber, await patientMatches(ctx.tx, bills.patientId, fragments));
 }

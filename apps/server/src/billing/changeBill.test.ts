@@ -2,6 +2,7 @@ import type { Bill } from '@pathlab/contract';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startTestServer, type TestServer, type TestUser } from '../testing';
 import { billPatient } from '../testing/billing';
+import { enterResults, verifySample } from '../testing/results';
 import {
   card,
   cash,
@@ -30,16 +31,9 @@ const billOf500 = (...payments: Line[]) => billPatient(clerk, ['CBC', 'URINE'], 
 const refund = (...refunds: Line[]) => ({ surplus: { action: 'refund', refunds } as const });
 const keep = { surplus: { action: 'advance' } } as const;
 
-async function enterHaemoglobin(bill: Bill, then?: 'verify') {
-  for (const { id } of bill.samples) {
-    const { version, tests } = await pathologist.api.getSample({ params: { id } });
-    const hb = tests.flatMap((each) => each.parameters).find(({ code }) => code === 'HB');
-    if (!hb) continue;
-    const body = { version, values: [{ parameterId: hb.id, value: '13' }] };
-    const saved = await pathologist.api.saveResults({ params: { id }, body });
-    if (then)
-      await pathologist.api.verifyResults({ params: { id }, body: { version: saved.version } });
-  }
+function enterHaemoglobin({ samples }: Bill) {
+  const tube = samples.find(({ testNames }) => testNames.some((name) => name.includes('CBC')))!;
+  return enterResults(pathologist, tube, { HB: '13' });
 }
 
 test('a surplus is refunded with the edit, and the history tells both', async () => {
@@ -146,7 +140,7 @@ test('removing a test with results is confirmed', async () => {
 
 test('a verified result blocks removal and cancelling, also inside a package', async () => {
   const bill = await billPatient(clerk, ['BASIC']);
-  await enterHaemoglobin(bill, 'verify');
+  await verifySample(pathologist, await enterHaemoglobin(bill));
   const blocked = { status: 422, message: expect.stringMatching(/verified/i) };
   await expect(editItems(clerk, bill, ['TSH'])).rejects.toMatchObject(blocked);
   await expect(writeBill(clerk, 'cancelBill', bill, { reason: 'Left' })).rejects.toMatchObject(

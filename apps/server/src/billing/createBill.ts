@@ -11,6 +11,7 @@ import {
   priceBasket,
 } from '@pathlab/domain';
 import { eq } from 'drizzle-orm';
+import { NIL } from 'uuid';
 import { found, takeNumbers } from '../db/queries';
 import { billLines, bills, clients, patients } from '../db/schema';
 import { newId } from '../db/schema/columns';
@@ -46,7 +47,7 @@ async function partiesOf(
   ctx: Context,
   body: Parsed<'createBill'>['body'],
 ): Promise<{ patientId: string; clientId: string | null }> {
-  const patientId = body.patient ? await addPatient(ctx, body.patient) : body.patientId!;
+  const patientId = body.patient ? await addPatient(ctx, body.patient) : (body.patientId ?? NIL);
   const clientId = body.clientId ?? null;
   if (clientId !== null) await requireBillable(ctx, patientId, clientId);
   if (clientId !== null || !body.patient) await lockPayer(ctx.tx, { patientId, clientId });

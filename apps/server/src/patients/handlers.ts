@@ -1,6 +1,6 @@
 import { fields, type KnownPatient } from '@pathlab/contract';
 import { ageInYears, birthDateOf, type Day } from '@pathlab/domain';
-import { desc, eq, sql } from 'drizzle-orm';
+import { desc, eq, sql, type SQL } from 'drizzle-orm';
 import { advanceOf } from '../billing/advances';
 import { found, isAnyOf, only, readCursor, toPage } from '../db/queries';
 import { patients } from '../db/schema';
@@ -8,9 +8,9 @@ import { allowed, requireVersion, type Context } from '../http/context';
 import type { Handlers } from '../http/handler';
 import { reassessPatient } from '../results/billSamples';
 import { patientColumns, toPatient } from './patients';
-import { findPatientIds, searchFragments } from './search';
+import { amongLatestMatches, searchFragments } from './search';
 
-async function knownPatients(ctx: Context, ids: string[]): Promise<KnownPatient[]> {
+async function knownPatients(ctx: Context, which: SQL): Promise<KnownPatient[]> {
   const lastVisit = sql<Day | null>`(
     select day from bills
     where patient_id = patients.id and ${isAnyOf(sql`branch_id`, ctx.caller.user.branchIds)}
@@ -18,7 +18,7 @@ async function knownPatients(ctx: Context, ids: string[]): Promise<KnownPatient[
   const rows = await ctx.tx
     .select({ ...patientColumns, lastVisit })
     .from(patients)
-    .where(isAnyOf(patients.id, ids))
+    .where(which)
     .orderBy(desc(patients.id));
   return rows.map((row) => toPatient(row, ctx.today));
 }
@@ -26,14 +26,14 @@ async function knownPatients(ctx: Context, ids: string[]): Promise<KnownPatient[
 export const patientHandlers = {
   async listPatients(ctx, { query: { q = '', cursor, limit } }) {
     const beforeId = readCursor(cursor, fields.id);
-    const ids = await findPatientIds(ctx.tx, searchFragments(q), limit + 1, beforeId);
-    return toPage(await knownPatients(ctx, ids), limit, ({ id }) => id);
+    const matches = amongLatestMatches(searchFragments(q), limit + 1, beforeId);
+    return toPage(await knownPatients(ctx, matches), limit, ({ id }) => id);
   },
 
   async getPatient(ctx, { params, query: { branchId } }) {
     const branchIds = branchId ? [ctx.requireBranch(branchId).id] : ctx.caller.user.branchIds;
     const [rows, advance] = await Promise.all([
-      knownPatients(ctx, [params.id]),
+      knownPatients(ctx, eq(patients.id, params.id)),
       advanceOf(ctx.tx, params.id, branchIds),
     ]);
     return { ...found(rows, 'patient'), advance };

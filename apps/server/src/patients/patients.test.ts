@@ -5,6 +5,7 @@ import { startTestServer, type TestServer, type TestUser } from '../testing';
 import { billPatient } from '../testing/billing';
 import { refusal, reload } from '../testing/counter';
 import { readAllPages } from '../testing/pages';
+import { enterResults, parameterOf } from '../testing/results';
 
 let server: TestServer;
 let clerk: TestUser;
@@ -95,21 +96,15 @@ test('a correction changes only what it names, and shows on bills and in search'
 
 test("unverified flags follow a patient's corrected sex", async () => {
   const bill = await register('Kiran');
-  const { api } = await server.signIn('technician');
-  const params = { id: bill.samples[0]!.id };
-  const haemoglobin = async () =>
-    (await api.getSample({ params })).tests[0]!.parameters.find(({ code }) => code === 'HB')!;
-  const values = [{ parameterId: (await haemoglobin()).id, value: '12.5' }];
-  await api.saveResults({
-    params,
-    body: { version: (await api.getSample({ params })).version, values },
-  });
-  expect((await haemoglobin()).result!.flag).toBe('normal');
+  const technician = await server.signIn('technician');
+  const sample = await enterResults(technician, bill.samples[0]!, { HB: '12.5' });
+  expect(parameterOf(sample, 'HB').result!.flag).toBe('normal');
   await clerk.api.correctPatient({
     params: { id: bill.patientId },
     body: { version: 1, sex: 'M' },
   });
-  expect((await haemoglobin()).result!.flag).toBe('low');
+  const reassessed = await technician.api.getSample({ params: { id: sample.id } });
+  expect(parameterOf(reassessed, 'HB').result!.flag).toBe('low');
 });
 
 test('a patient is still found behind thousands of newer ones', async () => {
@@ -120,6 +115,12 @@ test('a patient is still found behind thousands of newer ones', async () => {
     [clerk.org.id],
   );
   expect(await search('9876543210')).toHaveLength(3);
+  for (const q of ['', 'newer']) {
+    const all = await readAllPages((cursor) =>
+      clerk.api.listPatients({ query: { q, cursor, limit: 200 } }),
+    );
+    expect(new Set(all.filter(({ name }) => name === 'Newer').map(({ id }) => id)).size).toBe(2100);
+  }
 });
 
 test('an age advances', async () => {

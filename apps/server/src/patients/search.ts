@@ -1,10 +1,12 @@
 import { phoneFragment } from '@pathlab/domain';
-import { sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { MAX } from 'uuid';
 import type { Tx } from '../db/database';
+import { only } from '../db/queries';
+import { patients } from '../db/schema';
 
-/** How many of the latest patients are read directly, before the index is asked. */
-const LATEST = 2000;
+/** From this many matches in each sample of 500, checking rows in turn beats the index. */
+const COMMON_NAME = 7;
 
 /**
  * What a patient's search text must hold: part of a phone number, or every typed word. A word of one
@@ -16,45 +18,27 @@ export function searchFragments(typed: string): string[] {
   return words.filter(Boolean).map((word) => ([...word].length < 3 ? ` ${word}` : word));
 }
 
-/** A condition on a row that has `search_text`. */
-export const holdsAll = (fragments: string[]): SQL =>
-  sql`search_text like all ((select search_patterns(${sql.param(fragments)}))::text[])`;
-
-/** Every match's id, as an array. Quick unless the matches run to many thousands. */
-export const allMatches = (fragments: string[]): SQL =>
-  sql`(select patients_holding(${sql.param(fragments)}))::uuid[]`;
-
-async function ids(tx: Tx, query: SQL): Promise<string[]> {
-  return (await tx.execute<{ id: string }>(query)).map(({ id }) => id);
-}
-
-/** Matches among the latest patients. A common name fills `count` here, sparing the index. */
-export const latestMatches = (
-  tx: Tx,
+/** A condition on `patients`: the `count` most recently registered matches. */
+export const amongLatestMatches = (
   fragments: string[],
   count: number,
   beforeId: string = MAX,
-): Promise<string[]> =>
-  ids(
-    tx,
-    sql`select id from (
-      select id, search_text from patients where id < ${beforeId}
-      order by id desc limit ${sql.raw(String(LATEST))}
-    ) latest where ${holdsAll(fragments)} order by id desc limit ${count}`,
-  );
+): SQL =>
+  sql`${patients.id} = any((select find_patients(${sql.param(fragments)}, ${beforeId}, ${count}))::uuid[])`;
 
-/** The ids of up to `count` matches, the most recently registered first. */
-export async function findPatientIds(
+/** A condition on the rows of any paged list: that the patient whom they name matches. */
+export async function patientMatches(
   tx: Tx,
+  patientId: SQLWrapper,
   fragments: string[],
-  count: number,
-  beforeId: string = MAX,
-): Promise<string[]> {
-  const latest = await latestMatches(tx, fragments, count, beforeId);
-  if (latest.length === count || fragments.length === 0) return latest;
-  return ids(
-    tx,
-    sql`select id from unnest(${allMatches(fragments)}) id
-      where id < ${beforeId} order by id desc limit ${count}`,
+): Promise<SQL> {
+  const sought = sql.param(fragments);
+  const rows = await tx.execute<{ count: number }>(
+    sql`select least(newest, oldest) as count from sample_patients(${sought}, ${COMMON_NAME})`,
   );
+  return only(rows).count < COMMON_NAME
+    ? sql`${patientId} = any((select patients_holding(${sought}))::uuid[])`
+    : sql`(
+        select search_text like all ((select search_patterns(${sought}))::text[])
+        from patients named where named.id = ${patientId})`;
 }

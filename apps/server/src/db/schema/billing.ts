@@ -81,7 +81,7 @@ export const bills = pgTable(
     ...labRecord(t),
     unique('bills_number').on(t.labId, t.number),
     index('bills_by_day').on(t.labId, t.branchId, t.day, t.id),
-    index('bills_by_patient').on(t.labId, t.patientId, t.day, t.branchId),
+    index('bills_by_patient').on(t.labId, t.patientId, t.day, t.branchId, t.id),
     index('bills_due')
       .on(t.labId, t.branchId, t.day, t.id, t.status)
       .where(sql`due > 0`),
