@@ -139,8 +139,8 @@ describe('a price list', () => {
     expect(await pricesFor()).toMatchObject({ TSH: 350_00 });
   });
 
-  it('puts a test in the same tube however its specimen is capitalised', async () => {
-    await upload(owner, 'tests', 'code,name,price,specimen\nZN,Zinc,900,SERUM');
+  it('puts a test in the same tube however its specimen is typed', async () => {
+    await upload(owner, 'tests', 'code,name,price,specimen\nZN,Zinc,900,SERUM.');
     await upload(owner, 'parameters', 'test,code,name\nZN,ZN,Zinc');
     expect((await billPatient(owner, ['ZN', 'TSH'])).samples).toHaveLength(1);
   });
@@ -202,7 +202,7 @@ describe('ranges', () => {
   });
 
   it('take nothing but one plain number as a limit', async () => {
-    for (const typed of ['5,5', '13-17', '<200', '1e3', '12 mg']) {
+    for (const typed of ['5,5', '-Infinity', '13-17', '<200', '1e3', '12 mg']) {
       const file = `test;parameter;high\nTSH;TSH;${typed}`;
       expect(await problemsOf(upload(owner, 'ranges', file)), typed).toEqual([
         [2, 'high', expect.stringContaining('Give one number')],
@@ -217,6 +217,15 @@ describe('ranges', () => {
     expect(await rowsFor('ranges', 'TSH')).toMatchObject([
       { sex: '', 'from age': '', 'below age': '', low: '0.35', high: '150000' },
     ]);
+  });
+
+  it('never print the old limits in words beside new ones', async () => {
+    const edited = 'test,parameter,from age,high,text\nTSH,TSH,18,5,0.4–4.0';
+    expect(await problemsOf(upload(owner, 'ranges', edited))).toEqual([
+      [2, 'text', expect.stringContaining('change or empty this text')],
+    ]);
+    await upload(owner, 'ranges', 'test,parameter,from age,high\nTSH,TSH,18,5');
+    expect(await rowsFor('ranges', 'TSH')).toMatchObject([{ low: '0.4', high: '5', text: '' }]);
   });
 
   it('await review again after a change, and only then', async () => {

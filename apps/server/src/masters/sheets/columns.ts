@@ -21,6 +21,8 @@ export interface Column<T> {
   write(value: T): string;
   /** Other headings that labs give it. */
   aliases?: string[];
+  /** Put before the value where a record is named by it. */
+  prefix?: string;
   /** What an empty cell means. */
   blank?: T;
   /** What a new record gets. An empty cell leaves an existing record as it is. */
@@ -35,7 +37,11 @@ const MAX_LIST_LENGTH = 200;
 export const unreadable = (message: string): Refused => refuse('cell_invalid', message);
 
 /** For comparing headings and fixed words, whatever their case, spacing and punctuation. */
-export const bare = (text: string): string => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+export const bare = (text: string): string =>
+  text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{M}\p{N}]/gu, '');
 
 function textColumn(schema: z.ZodString): Column<string> {
   return {
@@ -116,32 +122,38 @@ const yesOrNo = wordFor([true, 'yes', 'y', 'true', '1'], [false, 'no', 'n', 'fal
 export const flagged = { ...yesOrNo, blank: false };
 export const active = { ...yesOrNo, initial: true };
 
-const NO_LIMIT = /^([-–—]|[-+]?(inf|infinity|∞)|n\/?a)$/i;
+const NOTHING = /^([-–—]|n\/?a)$/i;
+const PLUS_INFINITY = /^\+?(inf|infinity|∞)$/i;
+const MINUS_INFINITY = /^-(inf|infinity|∞)$/i;
 const DECIMAL = new RegExp(`^[-+]?(${GROUPED_DIGITS}(\\.\\d*)?|\\.\\d+)$`);
 const LARGEST_LIMIT = 1e12;
 const PLAIN = new Intl.NumberFormat('en', { useGrouping: false, maximumSignificantDigits: 21 });
 
-export const limit = orNone<number | null>({
-  read(text) {
-    const typed = text.trim().replace('−', '-');
-    if (NO_LIMIT.test(typed)) return accept(null);
-    if (!DECIMAL.test(typed)) {
-      return unreadable('Give one number without its unit, such as 5.5 or 1,50,000.');
-    }
-    // Adding 0 turns -0 into 0.
-    const value = Number(typed.replaceAll(',', '')) + 0;
-    return Math.abs(value) < LARGEST_LIMIT ? accept(value) : unreadable('This is too large.');
-  },
-  write: (value) => PLAIN.format(value ?? 0),
-});
+const limit = (unbounded: RegExp): Column<number | null> =>
+  orNone<number | null>({
+    read(text) {
+      const typed = text.trim().replace('−', '-');
+      if (NOTHING.test(typed) || unbounded.test(typed)) return accept(null);
+      if (!DECIMAL.test(typed)) {
+        return unreadable('Give one number without its unit, such as 5.5 or 1,50,000.');
+      }
+      // Adding 0 turns -0 into 0.
+      const value = Number(typed.replaceAll(',', '')) + 0;
+      return Math.abs(value) < LARGEST_LIMIT ? accept(value) : unreadable('This is too large.');
+    },
+    write: (value) => PLAIN.format(value ?? 0),
+  });
+
+export const lowLimit = limit(MINUS_INFINITY);
+export const highLimit = limit(PLUS_INFINITY);
 
 const AGE = /^(\d{1,5})(?:\.0+)?\s*(y|yrs?|years?|m|mo|months?|d|days?)?$/i;
 const OLDEST: Record<Age['unit'], number> = { year: 200, month: 2400, day: 73_050 };
 
 /** A bare number is years. */
-export const age = orNone<Age | null>({
+const age = orNone<Age | null>({
   read(text) {
-    if (NO_LIMIT.test(text.trim())) return accept(null);
+    if (NOTHING.test(text.trim())) return accept(null);
     const [, count, typedUnit = 'y'] = AGE.exec(text.trim()) ?? [];
     const unit = AGE_UNITS.find((name) => name[0] === typedUnit[0]?.toLowerCase());
     if (!count || !unit) return unreadable('Give a whole age, such as 18 years or 28 days.');
@@ -155,8 +167,15 @@ export const age = orNone<Age | null>({
 /** From 0 is from birth, which a range keeps as no age at all. */
 export const startingAge: Column<Age | null> = {
   ...age,
+  prefix: 'from ',
   read(text) {
     const read = age.read(text);
     return read.ok && read.value?.count === 0 ? accept(null) : read;
   },
+};
+
+export const endingAge: Column<Age | null> = {
+  ...age,
+  prefix: 'below ',
+  read: (text) => (PLUS_INFINITY.test(text.trim()) ? accept(null) : age.read(text)),
 };

@@ -1,5 +1,13 @@
 import type { MasterChange } from '@pathlab/contract';
-import { columnsOf, defaultOf, headingOf, keyCells, keyOf, type Sheet } from './sheet';
+import { columnsOf, defaultOf, headingOf, keyOf, type Sheet } from './sheet';
+
+const nameOf = <Row>({ key, columns }: Sheet<Row>, row: Row): string =>
+  key
+    .flatMap((name) => {
+      const { prefix = '', write } = columns[name];
+      return write(row[name]) === '' ? [] : prefix + write(row[name]);
+    })
+    .join(' / ');
 
 /** What differs between two exports of a kind, record by record. */
 export function compare<Row>(sheet: Sheet<Row>, before: Row[], after: Row[]): MasterChange[] {
@@ -12,7 +20,7 @@ export function compare<Row>(sheet: Sheet<Row>, before: Row[], after: Row[]): Ma
       const unsaid = action !== 'changed' && row[name] === defaultOf(column);
       return was === is || unsaid ? [] : [{ column: headingOf(name), from: was, to: is }];
     });
-    return { action, record: keyCells(sheet, row).filter(Boolean).join(' / '), cells };
+    return { action, record: nameOf(sheet, row), cells };
   }
 
   const left = new Map(before.map((row) => [keyOf(sheet, row), row]));

@@ -31,8 +31,8 @@ function putItem(
 function firstSpellings(known: string[]): (text: string) => string {
   const spellings = new Map<string, string>();
   const spelt = (text: string): string => {
-    const first = spellings.get(matchKey(text)) ?? text;
-    spellings.set(matchKey(text), first);
+    const first = spellings.get(column.bare(text)) ?? text;
+    spellings.set(column.bare(text), first);
     return first;
   };
   known.forEach(spelt);

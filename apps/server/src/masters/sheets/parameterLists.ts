@@ -118,7 +118,7 @@ function listSheet<List extends ListName>(list: List, spec: ListSpec<List>): She
   return sheet;
 }
 
-export const ranges = listSheet('ranges', {
+const rangeLists = listSheet('ranges', {
   key: ['sex', 'fromAge', 'belowAge'],
   columns: {
     sex: {
@@ -131,16 +131,35 @@ export const ranges = listSheet('ranges', {
       aliases: ['gender'],
     },
     fromAge: { ...column.startingAge, aliases: ['age from', 'min age'] },
-    belowAge: { ...column.age, aliases: ['age below', 'under age'] },
-    low: { ...column.limit, aliases: ['min', 'lower limit', 'ref low'] },
-    high: { ...column.limit, aliases: ['max', 'upper limit', 'ref high'] },
-    criticalLow: column.limit,
-    criticalHigh: column.limit,
+    belowAge: { ...column.endingAge, aliases: ['age below', 'under age'] },
+    low: { ...column.lowLimit, aliases: ['min', 'lower limit', 'ref low'] },
+    high: { ...column.highLimit, aliases: ['max', 'upper limit', 'ref high'] },
+    criticalLow: column.lowLimit,
+    criticalHigh: column.highLimit,
     text: { ...column.paragraphs(RANGE_TEXT_LENGTH), blank: '', aliases: ['ref text'] },
   },
   isEmpty: ({ low, high, criticalLow, criticalHigh, text }) =>
     (low ?? high ?? criticalLow ?? criticalHigh) === null && text === '',
 });
+
+/** A range's text is printed in place of its limits, so it must not outlive the limits it quotes. */
+function dropStaleText(
+  { number, row, given, earlier }: Line<ListRow<'ranges'>>,
+  report: Report,
+): void {
+  const moved = earlier && (earlier.low !== row.low || earlier.high !== row.high);
+  if (!moved || earlier.text !== row.text || !/\d/.test(row.text)) return;
+  if (given.text === undefined) row.text = '';
+  else report.problem(number, 'text', 'The limits change, so change or empty this text too.');
+}
+
+export const ranges: typeof rangeLists = {
+  ...rangeLists,
+  apply(catalog, lines, report) {
+    for (const line of lines) dropStaleText(line, report);
+    rangeLists.apply(catalog, lines, report);
+  },
+};
 
 export const presets = listSheet('presets', {
   key: ['value'],

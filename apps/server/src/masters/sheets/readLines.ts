@@ -97,7 +97,7 @@ export function readLines<Row>(
     for (const [name] of columns.filter(([name]) => row[name] === undefined)) {
       report.problem(number, name, 'This row is new, so the file needs this column.');
     }
-    return { number, row, earlier };
+    return { number, row, given: given as Partial<Row>, earlier };
   }
 
   const lines = rows.flatMap((cells, index) => {

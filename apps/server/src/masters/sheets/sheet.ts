@@ -10,6 +10,8 @@ export interface Line<Row> {
   /** As a spreadsheet numbers it. */
   number: number;
   row: Row;
+  /** Only what the file says. */
+  given: Partial<Row>;
   /** The record as it stood before the import. */
   earlier: Row | undefined;
 }
@@ -34,11 +36,8 @@ export const columnsOf = <Row>(sheet: Sheet<Row>): [ColumnName<Row>, Column<unkn
 export const defaultOf = <T>({ blank, initial }: Column<T>): T | undefined =>
   blank === undefined ? initial : blank;
 
-export const keyCells = <Row>({ key, columns }: Sheet<Row>, row: Row): string[] =>
-  key.map((name) => columns[name].write(row[name]));
-
-export const keyOf = <Row>(sheet: Sheet<Row>, row: Row): string =>
-  keyCells(sheet, row).map(matchKey).join('\n');
+export const keyOf = <Row>({ key, columns }: Sheet<Row>, row: Row): string =>
+  key.map((name) => matchKey(columns[name].write(row[name]))).join('\n');
 
 /** A rule judges a whole row. The column at fault is one that, put back as it was, cures it. */
 export function columnAtFault<Row>(
