@@ -247,6 +247,7 @@ describe.each([
     expect(tested.map(({ tests }) => tests.length)).toEqual([2, 2, 1, 1, 1, 1, 1]);
     const bills = await readAllPages((cursor) => api.listBills({ query: paged(cursor) }));
     expect([bills.length, sum(bills.map(({ net }) => net))]).toEqual([7, NET]);
+    expect((await api.listPendingReports({ query: period() })).items).toHaveLength(6);
     const owing = await api.listBills({ query: { ...period(), status: 'due' } });
     expect(sum(owing.items.map(({ due }) => due))).toBe(DUE);
     for (const [mode, collected] of [
