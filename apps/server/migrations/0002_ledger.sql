@@ -19,7 +19,7 @@ EXECUTE FUNCTION refuse_rewrite();
 
 GRANT DELETE ON mother_lab_prices TO pathlab_app;
 
--- Lets a year's dashboard read this index alone, which halves its time.
+-- Lets a year's dashboard and settlement totals read this index alone, which halves their time.
 CREATE INDEX bills_for_dashboard
-ON bills (lab_id, branch_id, day, patient_id, net, due, test_count, result_stage)
+ON bills (lab_id, branch_id, day, patient_id, net, paid, due, advance, test_count, result_stage)
 WHERE cancelled_at IS NULL;
