@@ -1,9 +1,10 @@
 // A throwaway PostgreSQL cluster on loopback, for tests and the benchmark.
-import { execFileSync } from 'node:child_process';
+import { execFile, execFileSync } from 'node:child_process';
 import { chownSync, mkdtempSync, rmSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
 
 const text = (program, args, options) =>
   execFileSync(program, args, { encoding: 'utf8', stdio: 'pipe', ...options }).trim();
@@ -23,7 +24,7 @@ export async function freePort() {
 /**
  * `url` signs in as a user who may create databases and roles but is no superuser.
  * @param {string[]} settings such as 'fsync=off'
- * @returns {Promise<{url: string, restart(mode?: string): void, stop(): void}>}
+ * @returns {Promise<{url: string, superuserUrl: string, crash(): Promise<unknown>, stop(): void}>}
  */
 export async function startPostgres(settings = []) {
   const folder = mkdtempSync(join(tmpdir(), 'pathlab-postgres-'));
@@ -32,7 +33,7 @@ export async function startPostgres(settings = []) {
   const user = process.getuid?.() === 0 && { uid: idOfPostgres('-u'), gid: idOfPostgres('-g') };
   if (user) chownSync(folder, user.uid, user.gid);
   const run = (name, ...args) => text(postgresProgram(name), args, { cwd: folder, ...user });
-  const control = (...args) => run('pg_ctl', '-D', 'data', '-l', 'log', '-w', ...args);
+  const control = ['-D', 'data', '-l', 'log', '-w', '-m', 'immediate'];
 
   const port = await freePort();
   const options = [
@@ -55,13 +56,21 @@ export async function startPostgres(settings = []) {
     '--locale=C.UTF-8',
     '-N',
   );
-  control('-o', options.join(' '), 'start');
-  run('createuser', '-h', folder, '-p', `${port}`, '-U', 'postgres', '-d', '-r', 'pathlab');
+  run('pg_ctl', ...control, '-o', options.join(' '), 'start');
+  const superuserUrl = `postgres://postgres@127.0.0.1:${port}/postgres`;
+  const makeOwner = 'create user pathlab createdb createrole; alter database postgres owner to pathlab';
+  run('psql', superuserUrl, '-c', makeOwner);
   return {
     url: `postgres://pathlab@127.0.0.1:${port}/postgres`,
-    restart: (mode = 'fast') => void control('-m', mode, 'restart'),
+    superuserUrl,
+    // Stops without a checkpoint and starts again, so it recovers from its log.
+    crash: () =>
+      promisify(execFile)(postgresProgram('pg_ctl'), [...control, 'restart'], {
+        cwd: folder,
+        ...user,
+      }),
     stop() {
-      control('-m', 'immediate', 'stop');
+      run('pg_ctl', ...control, 'stop');
       rmSync(folder, { recursive: true });
     },
   };

@@ -88,7 +88,7 @@ export const forwardRange = z.refine<{ from?: string; to?: string }>(
   { error: 'The period ends before it starts.', path: ['to'] },
 );
 
-const confirm = z.array(z.string().max(60)).max(50).optional();
+const confirm = z.array(line(60)).max(50).optional();
 
 /** The body of a write. Every write accepts `confirm`. */
 export const writeBody = <Shape extends z.ZodRawShape>(
