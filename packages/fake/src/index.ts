@@ -67,15 +67,7 @@ export function startFakeLab(): FakeLab {
     await editAsColleague((await signIn('allroles', { orgCode: org.code })).api, path);
   }
 
-  const transport: Transport = async (url, init) => {
-    const path = url.replace(FAKE_ADDRESS, '');
-    if (switches.delayMs) {
-      const givenUp = new Promise((resolve) => init.signal?.addEventListener('abort', resolve));
-      await Promise.race([sleep(switches.delayMs, null, { ref: false }), givenUp]);
-    }
-    if (switches.offline || init.signal?.aborted) throw noConnection();
-    if (init.method === 'GET') return direct(path, init);
-
+  const write: Transport = async (path, init) => {
     const { conflict, lostReply } = switches;
     switches.conflict = undefined;
     if (conflict) await (conflict.edit?.() ?? compete(path, init));
@@ -83,6 +75,19 @@ export function startFakeLab(): FakeLab {
     if (!lostReply || !response.ok) return response;
     switches = { ...switches, lostReply: undefined, offline: lostReply.goOffline };
     throw noConnection();
+  };
+
+  const transport: Transport = async (url, init) => {
+    const path = url.replace(FAKE_ADDRESS, '');
+    if (switches.delayMs) {
+      const givenUp = new Promise((resolve) => init.signal?.addEventListener('abort', resolve));
+      await Promise.race([sleep(switches.delayMs, null, { ref: false }), givenUp]);
+    }
+    if (switches.offline || init.signal?.aborted) throw noConnection();
+    const response = await (init.method === 'GET' ? direct : write)(path, init);
+    // Going offline also cuts off the replies that are on their way.
+    if (switches.offline) throw noConnection();
+    return response;
   };
 
   return {

@@ -46,7 +46,8 @@ function stop(form: Saver, outcome: Partial<FormState>): undefined {
 }
 
 async function finish(form: Saver, reply: unknown, request?: WriteRequest): Promise<unknown> {
-  await showWrite(form.endpoint, reply, request?.params);
+  // A reply that was found later may be older than what the screens already show.
+  await (request ? showWrite(form.endpoint, reply, request.params) : refreshReads());
   resetForm(form.id);
   void form.keep();
   haptics.success();

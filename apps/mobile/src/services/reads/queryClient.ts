@@ -1,7 +1,7 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import { ApiError, endpoints, type Endpoint, type EndpointName } from '@pathlab/contract';
 import { hashKey, QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
-import { useSessionStore } from '@/stores/session';
+import { useSessionStore, type Session } from '@/stores/session';
 import { onSessionEnd } from '../account/sessionLife';
 import { readCache, writeCache } from '../storage/cache';
 import { emptyShelf, fromBytes, inTurn, toBytes } from '../storage/vault';
@@ -57,9 +57,11 @@ export const queryClient = new QueryClient({
 
 onSessionEnd(() => queryClient.clear());
 
+const rightsOf = ({ user }: Session): string => hashKey([user.roles, user.branchIds]);
+
 // What was read under other roles or branches may hold more than the user may now see.
 useSessionStore.subscribe(({ session }, { session: before }) => {
-  if (!session || !before || session.user === before.user) return;
+  if (!session || !before || rightsOf(session) === rightsOf(before)) return;
   void inTurn(() => emptyShelf('cache')).finally(() => queryClient.resetQueries());
 });
 
