@@ -37,7 +37,6 @@ const collectedPayment = billPayment.extend({
   /** Whose drawer it counts in. A correction counts in that of whoever took the original. */
   collectorId: id,
 });
-export type CollectedPayment = z.output<typeof collectedPayment>;
 
 export const paymentEndpoints = {
   addPayments: {

@@ -4,9 +4,8 @@ import type { EndpointTable } from './endpoint';
 import { id, money, page } from './fields';
 
 const businessClient = z.object({ id, code: z.string(), name: z.string(), rateListId: id });
-export type BusinessClient = z.output<typeof businessClient>;
 
-export const pricedItem = z.object({
+const pricedItem = z.object({
   id,
   code: z.string(),
   name: z.string(),
