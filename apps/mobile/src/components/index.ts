@@ -26,6 +26,7 @@ export { SearchField } from './ui/controls/SearchField';
 export { Segments } from './ui/controls/Segments';
 export { SelectField } from './ui/controls/SelectField';
 export { SwitchRow } from './ui/controls/SwitchRow';
+export { UnitField } from './ui/controls/UnitField';
 export { DateField } from './ui/dates/DateField';
 export { DateRangeControl } from './ui/dates/DateRangeControl';
 export { describeRange, type DayRange } from './ui/dates/dayRange';

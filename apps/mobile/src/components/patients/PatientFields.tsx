@@ -1,7 +1,7 @@
 import { AGE_UNITS, SEX_LABELS, SEXES, type AgeUnit } from '@pathlab/domain';
 import { useRef, type ReactElement } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
-import { Column, Field, FieldError, Row, Segments, Text } from '@/components';
+import type { TextInput } from 'react-native';
+import { Column, Field, FieldError, Segments, Text, UnitField } from '@/components';
 import type { FormStatus } from '@/services';
 import type { TypedPatient } from './typedPatient';
 
@@ -30,29 +30,22 @@ export function PatientFields({ value, errors = {}, onChange, autoFocus }: Props
         submitBehavior="submit"
         onSubmitEditing={() => age.current?.focus()}
       />
-      <Column gap="xs">
-        <Row gap="md" style={styles.ageRow}>
-          <Field
-            ref={age}
-            label="Age"
-            value={value.age}
-            onChangeText={(text) => change({ age: text })}
-            accessibilityHint={errors.age}
-            inputMode="numeric"
-            style={styles.age}
+      <UnitField
+        ref={age}
+        label="Age"
+        value={value.age}
+        error={errors.age}
+        onChangeText={(text) => change({ age: text })}
+        inputMode="numeric"
+        units={
+          <Segments
+            label="Age in"
+            options={AGE_UNITS.map((unit) => ({ value: unit, label: UNIT_LABELS[unit] }))}
+            value={value.ageUnit}
+            onChange={(ageUnit) => change({ ageUnit })}
           />
-          <Column style={styles.units}>
-            <Segments
-              label="Age in"
-              options={AGE_UNITS.map((unit) => ({ value: unit, label: UNIT_LABELS[unit] }))}
-              value={value.ageUnit}
-              onChange={(ageUnit) => change({ ageUnit })}
-            />
-          </Column>
-        </Row>
-        {/* Under the whole row, since the field is too narrow for a sentence. */}
-        <FieldError message={errors.age} />
-      </Column>
+        }
+      />
       <Column gap="xs">
         <Text aria-hidden variant="label" color="secondary">
           Sex
@@ -76,9 +69,3 @@ export function PatientFields({ value, errors = {}, onChange, autoFocus }: Props
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  ageRow: { alignItems: 'flex-end' },
-  age: { flex: 1 },
-  units: { flex: 3 },
-});

@@ -65,7 +65,8 @@ export function CollectionsScreen(): ReactElement {
         <PaymentRow
           payment={payment}
           title={payment.patientName}
-          subtitle={`${paymentTitle(payment)} · ${payment.billNumber}\n${whoAndWhen(payment, today)}`}
+          subtitle={`${paymentTitle(payment)} · ${whoAndWhen(payment, today)}`}
+          billNumber={payment.billNumber}
           onPress={() => router.push(`/bills/${payment.billId}`)}
         />
       )}

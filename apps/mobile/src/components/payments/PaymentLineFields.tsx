@@ -1,11 +1,14 @@
 import { referenceHint } from '@pathlab/domain';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Field, Row } from '@/components';
 import { CashTender } from './CashTender';
 import { RupeeField } from './RupeeField';
 import { amountOrZero, type TypedPayment } from './typedPayments';
 import { UpiCode } from './UpiCode';
+
+// A UPI reference is nearly always digits, but some banks add letters.
+const DIGITS_FIRST = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'visible-password';
 
 interface Props {
   line: TypedPayment;
@@ -54,8 +57,7 @@ export function PaymentLineFields(props: Props): ReactElement {
           <RupeeField label="Amount" {...input('amount')} style={styles.narrow} />
           <Field
             label="UPI reference (UTR)"
-            // Nearly always digits, but some banks add letters.
-            keyboardType="numbers-and-punctuation"
+            keyboardType={DIGITS_FIRST}
             autoCapitalize="characters"
             {...reference}
             style={styles.wide}

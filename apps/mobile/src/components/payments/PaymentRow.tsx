@@ -9,12 +9,14 @@ function iconOf({ kind, mode }: BillPayment): IconName {
   return kind === 'reversal' ? 'arrow-undo-outline' : MODE_ICONS[mode];
 }
 
-type Props = { payment: BillPayment } & Partial<ComponentProps<typeof ListRow>>;
+type Props = { payment: BillPayment; billNumber?: string } & Partial<
+  ComponentProps<typeof ListRow>
+>;
 
 /** A payment, refund, reversal or transfer, in a bill's history or in Collections. */
-export function PaymentRow({ payment, trailing, ...row }: Props): ReactElement {
+export function PaymentRow({ payment, billNumber, trailing, ...row }: Props): ReactElement {
   const { kind, amount, corrected, reason } = payment;
-  const reference = paymentReference(payment);
+  const codes = [billNumber, paymentReference(payment)].filter(Boolean).join('\n');
   const undone = corrected || kind === 'reversal';
   const tone = kind === 'transfer' ? 'blue' : amount < 0 ? 'amber' : 'green';
   return (
@@ -26,9 +28,9 @@ export function PaymentRow({ payment, trailing, ...row }: Props): ReactElement {
       trailing={corrected ? <Badge label="Corrected" /> : trailing}
       {...row}
     >
-      {!!reference && (
+      {!!codes && (
         <Text variant="mono" color="secondary" selectable>
-          {reference}
+          {codes}
         </Text>
       )}
       {kind === 'reversal' && <Text variant="note">Reason: {reason}</Text>}

@@ -23,15 +23,14 @@ function inAndOut({ received, refunded }: Takings['cash']): string | undefined {
   return `${formatRupees(received)} taken, ${formatRupees(refunded)} refunded`;
 }
 
-const byMode = (takings: Takings): string =>
-  [
-    ...PAYMENT_MODES.map(
-      (mode) => `${PAYMENT_MODE_LABELS[mode]} ${formatRupees(takings[mode].net)}`,
-    ),
-    takings.corrections > 0 && countOf(takings.corrections, 'correction'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+function byMode(takings: Takings): string {
+  const modes = PAYMENT_MODES.map(
+    (mode) => `${PAYMENT_MODE_LABELS[mode]} ${formatRupees(takings[mode].net)}`,
+  );
+  const corrections =
+    takings.corrections > 0 ? `\n${countOf(takings.corrections, 'correction')}` : '';
+  return modes.join(' · ') + corrections;
+}
 
 /** What a clerk hands over at the end of a shift, by mode and by user. */
 export function TakingsSummary({ summary, mode, collectorId, onCollector }: Props): ReactElement {
@@ -58,11 +57,11 @@ export function TakingsSummary({ summary, mode, collectorId, onCollector }: Prop
         value={totalOf(takings)}
         caption={mode === 'cash' ? inAndOut(takings.cash) : undefined}
       />
+      {mode === 'all' && <StatTile {...figure('cash')} />}
       {mode !== 'cash' && (
         <TileGrid>
           <StatTile {...figure('upi')} />
           <StatTile {...figure('card')} />
-          {mode === 'all' && <StatTile {...figure('cash')} />}
         </TileGrid>
       )}
       {summary.byUser.length > 0 && (

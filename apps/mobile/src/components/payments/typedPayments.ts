@@ -74,7 +74,7 @@ function readPayments(
   target: Paise,
   path: string,
 ): Outcome<PaymentLine[]> {
-  if (!lines) return refuse('mode_missing', 'Choose one of the modes.', path);
+  if (!lines) return refuse('mode_missing', 'Choose how the money is paid.', path);
   const amounts = shownAmounts(lines, target);
   const read: PaymentLine[] = [];
   for (const [index, { mode, ref, cardLast4, tendered }] of lines.entries()) {

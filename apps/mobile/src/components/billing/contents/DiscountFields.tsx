@@ -1,7 +1,6 @@
 import { formatRupees, oddPaise, type Paise } from '@pathlab/domain';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Chip, ChipRow, Column, Field, FieldError, Row, Segments } from '@/components';
+import { Chip, ChipRow, Column, Segments, UnitField } from '@/components';
 import { readDiscount, type TypedDiscount } from './typedDiscount';
 
 const USUAL_PERCENTS = ['5', '10', '15', '20'];
@@ -19,21 +18,18 @@ export function DiscountFields({ gross, value, onChange }: Props): ReactElement 
   const odd = unrounded.ok && oddPaise(unrounded.value.net);
   return (
     <Column gap="sm">
-      <Row gap="md" style={styles.row}>
-        <Field
-          label="Discount"
-          placeholder="None"
-          prefix={percent ? '' : '₹'}
-          suffix={percent ? '%' : ''}
-          inputMode="decimal"
-          maxLength={20}
-          selectTextOnFocus
-          accessibilityHint={error}
-          value={value.text}
-          onChangeText={(text) => onChange({ ...value, text })}
-          style={styles.field}
-        />
-        <Column style={styles.kinds}>
+      <UnitField
+        label="Discount"
+        placeholder="None"
+        prefix={percent ? '' : '₹'}
+        suffix={percent ? '%' : ''}
+        inputMode="decimal"
+        maxLength={20}
+        selectTextOnFocus
+        error={error}
+        value={value.text}
+        onChangeText={(text) => onChange({ ...value, text })}
+        units={
           <Segments<TypedDiscount['kind']>
             label="Kind of discount"
             options={[
@@ -43,9 +39,8 @@ export function DiscountFields({ gross, value, onChange }: Props): ReactElement 
             value={value.kind}
             onChange={(kind) => onChange({ ...value, kind })}
           />
-        </Column>
-      </Row>
-      <FieldError message={error} />
+        }
+      />
       <ChipRow>
         {USUAL_PERCENTS.map((text) => {
           const selected = percent && value.text === text;
@@ -69,9 +64,3 @@ export function DiscountFields({ gross, value, onChange }: Props): ReactElement 
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { alignItems: 'flex-end' },
-  field: { flex: 2 },
-  kinds: { flex: 3 },
-});

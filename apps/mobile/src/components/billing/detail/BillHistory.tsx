@@ -33,13 +33,14 @@ export function BillHistory({ bill, onCorrect }: Props): ReactElement {
             subtitle={whoAndWhen(event, today)}
             trailing={
               mayCorrect(event, roles, today).ok && (
-                <Button
-                  variant="quiet"
-                  label="Correct"
-                  aria-label={`Correct ${paymentTitle(event)}`}
-                  onPress={() => onCorrect(event.id)}
-                  style={styles.correct}
-                />
+                <View style={styles.correct}>
+                  <Button
+                    variant="quiet"
+                    label="Correct"
+                    aria-label={`Correct ${paymentTitle(event)}`}
+                    onPress={() => onCorrect(event.id)}
+                  />
+                </View>
               )
             }
           />
@@ -65,4 +66,4 @@ export function BillHistory({ bill, onCorrect }: Props): ReactElement {
 }
 
 // The target stays 48 tall without making the row any taller.
-const styles = StyleSheet.create({ correct: { margin: -space.md, maxWidth: undefined } });
+const styles = StyleSheet.create({ correct: { margin: -space.md } });

@@ -49,7 +49,7 @@ function BillDetail({ read, bill }: LoadedBill): ReactElement {
       back
       compact
       title={bill.patient.name}
-      subtitle={useBranchLabel()}
+      subtitle={useBranchLabel(bill.branchId)}
       onRefresh={read.refresh}
       footer={
         <Row wrap>

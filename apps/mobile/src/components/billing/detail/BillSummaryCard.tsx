@@ -2,7 +2,7 @@ import type { Bill } from '@pathlab/contract';
 import { formatInstant, formatRupees } from '@pathlab/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, Divider, HeroFigure, KeyValue, Row } from '@/components';
+import { Card, Divider, HeroFigure, KeyValue, Row, Text } from '@/components';
 import { patientLine } from '@/components/patients/typedPatient';
 import { ReportBadge } from '@/components/reports/ReportBadge';
 import { useToday } from '@/services';
@@ -25,9 +25,12 @@ export function BillSummaryCard({ bill }: { bill: Bill }): ReactElement {
         </View>
       </Row>
       <Divider />
-      <KeyValue label="Patient" value={patientLine(bill.patient, useToday())} />
-      <KeyValue mono label="Bill" value={bill.number} />
-      <KeyValue label="Date" value={formatInstant(bill.createdAt)} />
+      <View>
+        <Text>{patientLine(bill.patient, useToday())}</Text>
+        <Text variant="mono" color="secondary" selectable>
+          {bill.number} · {formatInstant(bill.createdAt)}
+        </Text>
+      </View>
       {bill.clientName !== null && <KeyValue label="Client" value={bill.clientName} />}
       <KeyValue label="Referred by" value={bill.referrer} />
       {bill.report && !bill.cancelledAt && (

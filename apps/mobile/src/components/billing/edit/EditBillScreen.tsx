@@ -27,7 +27,7 @@ function EditForm({ read, bill }: LoadedBill): ReactElement {
   const { id, branchId, clientId } = bill;
   const today = useToday();
   const header = { back: true, compact: true, title: 'Edit bill' };
-  const subtitle = `${bill.patient.name} · ${useBranchLabel()}`;
+  const subtitle = `${bill.patient.name} · ${useBranchLabel(bill.branchId)}`;
   const [settling, setSettling] = useState(false);
   const catalog = useRead('getCatalog', { query: { branchId, clientId: clientId ?? undefined } });
   const record = useRecordForm({
@@ -120,7 +120,7 @@ function EditForm({ read, bill }: LoadedBill): ReactElement {
         onChange={(discount) => form.set({ discount })}
       />
       <ChargeCard charge={charge} rule={discounted.ok ? discounted.value.rule : undefined}>
-        <BalanceLines balance={balance} />
+        <BalanceLines balance={balance} extra="Surplus" />
       </ChargeCard>
       <ReferrerField
         value={edited.referrer}
@@ -131,7 +131,7 @@ function EditForm({ read, bill }: LoadedBill): ReactElement {
       <Sheet
         visible={settling}
         title={`${surplus} surplus`}
-        subtitle={`${formatRupees(bill.paid)} has been paid, and the new total is ${net}.`}
+        subtitle={`Paid ${formatRupees(bill.paid)} · New total ${net}`}
         onClose={() => setSettling(false)}
         footer={
           <>

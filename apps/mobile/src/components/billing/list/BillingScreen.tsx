@@ -33,7 +33,7 @@ const SCAN: IconButtonProps = {
 
 export function BillingScreen(): ReactElement {
   const today = useToday();
-  const bills = useCan('editBills');
+  const mayBill = useCan('editBills');
   const [search, setSearch] = useState('');
   const [status, setStatus] = useState<BillStatus>();
   const [dated, setDated] = useState(false);
@@ -53,7 +53,7 @@ export function BillingScreen(): ReactElement {
       <BillList
         title="Billing"
         subtitle={useBranchLabel()}
-        actions={bills ? [COLLECTIONS, SCAN] : [COLLECTIONS]}
+        actions={mayBill ? [COLLECTIONS, SCAN] : [COLLECTIONS]}
         list={list}
         pinned={
           <SearchField
@@ -84,7 +84,7 @@ export function BillingScreen(): ReactElement {
             {dated && <DateRangeControl value={period} today={today} onChange={setPeriod} />}
           </>
         }
-        after={bills && <View style={styles.clearance} />}
+        after={mayBill && <View style={styles.clearance} />}
         empty={
           q || status || dated ? (
             <EmptyState
@@ -98,7 +98,7 @@ export function BillingScreen(): ReactElement {
               icon="receipt-outline"
               title="No bills yet"
               message={
-                bills
+                mayBill
                   ? 'Tap New bill for the first patient.'
                   : 'Bills from the front desk appear here.'
               }
@@ -106,7 +106,7 @@ export function BillingScreen(): ReactElement {
           )
         }
       />
-      {bills && (
+      {mayBill && (
         <Button
           icon="add"
           label="New bill"

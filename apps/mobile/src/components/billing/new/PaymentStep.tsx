@@ -1,9 +1,19 @@
-import { formatRupees, usableAdvance, type Paise } from '@pathlab/domain';
+import { formatRupees, paise, usableAdvance, type Paise, type PaymentMode } from '@pathlab/domain';
 import type { ReactElement } from 'react';
-import { Card, HeroFigure, SwitchRow, Text } from '@/components';
+import { StyleSheet } from 'react-native';
+import { Card, ChoiceCard, Column, FieldError, HeroFigure, SwitchRow } from '@/components';
+import { MODE_OPTIONS } from '@/components/payments/modes';
 import { PaymentForm } from '@/components/payments/PaymentForm';
+import { blankPayment } from '@/components/payments/typedPayments';
 import type { FormStatus } from '@/services';
+import { space } from '@/theme';
 import type { NewBill, Settlement } from './newBill';
+
+const MODE_NOTES: Record<PaymentMode, string> = {
+  cash: 'Exact, or with change',
+  upi: 'With its reference',
+  card: "From the machine's slip",
+};
 
 interface Props {
   bill: NewBill;
@@ -16,21 +26,21 @@ interface Props {
 
 export function PaymentStep(props: Props): ReactElement {
   const { bill, net, advanceHeld, settlement, errors, onChange } = props;
-  const { toPay, lines } = settlement;
-  const usable = usableAdvance(advanceHeld, net);
+  const { fromAdvance, toPay, lines } = settlement;
+  const offered = fromAdvance || usableAdvance(advanceHeld, net);
   return (
     <>
-      {usable > 0 && (
-        <Card rows>
+      {offered > 0 && (
+        <Card rows style={styles.advance}>
           <SwitchRow
-            label={`Use ${formatRupees(usable)} advance`}
+            label={`Use ${formatRupees(offered)} advance`}
             hint={`${(bill.client ?? bill.known)?.name} has ${formatRupees(advanceHeld)} with this branch.`}
-            value={bill.useAdvance}
-            onChange={(useAdvance) => onChange({ useAdvance })}
+            value={fromAdvance > 0}
+            onChange={(on) => onChange({ advance: on ? advanceHeld : paise(0) })}
           />
         </Card>
       )}
-      {toPay > 0 && (
+      {lines?.length ? (
         <PaymentForm
           collecting
           noneLabel="Later"
@@ -40,20 +50,40 @@ export function PaymentStep(props: Props): ReactElement {
           errors={errors}
           onChange={(typed) => onChange({ lines: typed })}
         />
-      )}
-      {!lines?.length && (
+      ) : (
         <>
-          <HeroFigure label="To collect" value={formatRupees(toPay)} testID="to-collect" />
-          <Text color="secondary">{explain(settlement)}</Text>
+          <HeroFigure
+            testID="to-collect"
+            label="To collect"
+            value={formatRupees(toPay)}
+            caption={toPay === 0 ? 'There is nothing to pay. Save the bill.' : undefined}
+          />
+          <FieldError message={errors?.payments} />
+          {toPay > 0 && (
+            <Column gap="sm" role="radiogroup" aria-label="Mode">
+              {MODE_OPTIONS.map(({ value, label, icon }) => (
+                <ChoiceCard
+                  key={value}
+                  icon={icon}
+                  title={label}
+                  subtitle={MODE_NOTES[value]}
+                  selected={false}
+                  onPress={() => onChange({ lines: [blankPayment(value)] })}
+                />
+              ))}
+              <ChoiceCard
+                icon="time-outline"
+                title="Later"
+                subtitle="Save it as due"
+                selected={lines !== null}
+                onPress={() => onChange({ lines: [] })}
+              />
+            </Column>
+          )}
         </>
       )}
     </>
   );
 }
 
-function explain({ toPay, lines }: Settlement): string {
-  if (toPay === 0) return 'There is nothing to pay. The bill will be settled.';
-  return lines
-    ? 'Nothing is taken now. Add the payment from the bill when it comes.'
-    : 'Choose how it is paid, or Later to leave it due.';
-}
+const styles = StyleSheet.create({ advance: { paddingVertical: space.xs } });

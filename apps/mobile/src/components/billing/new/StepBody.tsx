@@ -1,3 +1,4 @@
+import { paise } from '@pathlab/domain';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components';
 import { Loaded } from '@/components/data';
@@ -23,7 +24,8 @@ export function StepBody({ flow, search }: { flow: NewBillFlow; search: string }
       const shared = {
         errors,
         onPick: flow.pickPatient,
-        onNewPatient: (newPatient: TypedPatient | null) => form.set({ newPatient, known: null }),
+        onNewPatient: (newPatient: TypedPatient | null) =>
+          form.set({ newPatient, known: null, advance: paise(0) }),
       };
       return bill.newPatient ? (
         <AddPatient {...shared} patient={bill.newPatient} />
@@ -36,7 +38,7 @@ export function StepBody({ flow, search }: { flow: NewBillFlow; search: string }
         <>
           <RateChoice
             client={bill.client}
-            onChange={(client) => form.set({ client, useAdvance: false })}
+            onChange={(client) => form.set({ client, advance: paise(0) })}
           />
           <ReferrerField
             value={bill.referrer}

@@ -30,7 +30,8 @@ export interface NewBill {
   /** The client whose rates `chosen` holds. It trails `client` until their rates have loaded. */
   pricedFor: string | null;
   discount: TypedDiscount;
-  useAdvance: boolean;
+  /** The payer's advance when the user chose to use it. The server refuses if it has since gone. */
+  advance: Paise;
   /** No mode is chosen beforehand, so that one Next too many cannot record cash. */
   lines: TypedPayment[] | null;
 }
@@ -44,7 +45,7 @@ export const BLANK_BILL: NewBill = {
   chosen: [],
   pricedFor: null,
   discount: typedFromRule(NO_DISCOUNT),
-  useAdvance: false,
+  advance: paise(0),
   lines: null,
 };
 
@@ -55,8 +56,8 @@ export interface Settlement {
   lines: TypedPayment[] | null;
 }
 
-export function settlementOf(bill: NewBill, net: Paise, advanceHeld: Paise): Settlement {
-  const fromAdvance = bill.useAdvance ? usableAdvance(advanceHeld, net) : paise(0);
+export function settlementOf(bill: NewBill, net: Paise): Settlement {
+  const fromAdvance = usableAdvance(bill.advance, net);
   const toPay = paise(net - fromAdvance);
   return { fromAdvance, toPay, lines: toPay === 0 ? [] : bill.lines };
 }

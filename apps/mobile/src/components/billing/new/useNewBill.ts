@@ -78,12 +78,12 @@ export function useNewBill(): NewBillFlow {
   const advance = useRead('getAdvance', { query: { branchId, payerId } }, { enabled: !!payerId });
   const advanceHeld = advance.data?.available ?? paise(0);
   const quote = quoteOf(bill, items ?? []);
-  const settlement = settlementOf(bill, quote.charge.net, advanceHeld);
+  const settlement = settlementOf(bill, quote.charge.net);
 
   const move = (by: number): void =>
     form.set({ step: STEPS[STEPS.indexOf(bill.step) + by] ?? bill.step });
   const pickPatient = (known: KnownPatient): void =>
-    form.set({ known, newPatient: null, useAdvance: false, step: 'Rates' });
+    form.set({ known, newPatient: null, advance: paise(0), step: 'Rates' });
 
   async function acceptedKnownPatient(): Promise<KnownPatient | undefined> {
     if (bill.step !== 'Patient' || !bill.newPatient || !online) return undefined;

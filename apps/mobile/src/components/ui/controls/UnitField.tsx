@@ -1,0 +1,38 @@
+import { useId, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Column, Row } from '../basics/Stack';
+import { Field, type FieldProps } from './Field';
+import { FieldError } from './FieldFrame';
+
+/** A short field beside the choice of its unit. The error runs under both, where it has room. */
+export function UnitField({
+  units,
+  error,
+  ...field
+}: FieldProps & { units: ReactNode }): ReactElement {
+  const errorId = useId();
+  return (
+    <Column gap="xs">
+      <Row gap="md" wrap style={styles.row}>
+        <Field
+          {...field}
+          errorId={error ? errorId : undefined}
+          accessibilityHint={error ?? undefined}
+          style={styles.field}
+        />
+        <View style={styles.units}>{units}</View>
+      </Row>
+      {!!error && (
+        <View id={errorId}>
+          <FieldError message={error} />
+        </View>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-end' },
+  field: { flexGrow: 1, flexBasis: 90 },
+  units: { flexGrow: 1, maxWidth: '100%' },
+});
