@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { act, fireEvent, screen } from './app';
 
 export const press = async (name) =>
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+  void fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 
 export const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
