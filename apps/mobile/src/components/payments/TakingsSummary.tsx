@@ -25,7 +25,7 @@ function inAndOut({ received, refunded }: Takings['cash']): string | undefined {
 
 function byMode(takings: Takings): string {
   const modes = PAYMENT_MODES.map(
-    (mode) => `${PAYMENT_MODE_LABELS[mode]} ${formatRupees(takings[mode].net)}`,
+    (mode) => `${PAYMENT_MODE_LABELS[mode]}\u00A0${formatRupees(takings[mode].net)}`,
   );
   const corrections =
     takings.corrections > 0 ? `\n${countOf(takings.corrections, 'correction')}` : '';

@@ -30,7 +30,8 @@ export function UpiCode(props: { amount: Paise; billNumber?: string }): ReactEle
         <Text variant={amount.length > 8 ? 'barTitle' : 'figure'} tabular>
           {amount}
         </Text>
-        <Text variant="note">{upiId}</Text>
+        {/* A narrow phone may break the address at its @, and not mid-word. */}
+        <Text variant="note">{upiId.replace('@', '\u200B@')}</Text>
         <Text variant="note" color="secondary">
           Save only once the money has arrived.
         </Text>

@@ -34,9 +34,9 @@ export function ItemPicker({ catalog, search, chosen, onToggle }: Props): ReactE
   const searching = search.trim() !== '';
   const isChosen = ({ id }: PricedItem): boolean => hasItem(chosen, id);
 
-  const often = catalog.oftenBilledIds
-    .flatMap((id) => catalog.items.find((item) => item.id === id) ?? [])
-    .slice(0, TILES);
+  // In name order, so that a tile keeps its place under the thumb as the counts change.
+  const oftenIds = catalog.oftenBilledIds.slice(0, TILES);
+  const often = catalog.items.filter(({ id }) => oftenIds.includes(id));
   const onShelf = catalog.items.filter(({ kind }) => shelf === 'all' || kind === shelf);
   const listed = searching ? findItems(catalog.items, search) : onShelf;
   const rows =
@@ -45,8 +45,8 @@ export function ItemPicker({ catalog, search, chosen, onToggle }: Props): ReactE
       : listed.slice(0, ROWS).map(lineOfItem);
   const shelves: [Shelf, string][] = [
     ['all', 'All'],
-    ...ITEM_KINDS.map((kind): [Shelf, string] => [kind, `${KIND_LABELS[kind]}s`]),
     ['chosen', `Chosen (${chosen.length})`],
+    ...ITEM_KINDS.map((kind): [Shelf, string] => [kind, `${KIND_LABELS[kind]}s`]),
   ];
 
   return (

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, OptionRow, Row, Screen, SectionLabel } from '@/components';
+import { Button, OptionRow, Row, Screen, SectionLabel, type ScreenHandle } from '@/components';
 import { ReadNotice } from '@/components/data';
 import { useBranchLabel, useSession } from '@/services';
 import { BalanceLines } from '../contents/BalanceLines';
@@ -20,6 +20,7 @@ export function BillScreen(): ReactElement {
 function BillDetail({ read, bill }: LoadedBill): ReactElement {
   const actions = actionsOn(bill, useSession().user.roles);
   const [sheet, setSheet] = useState<string | null>(null);
+  const screen = useRef<ScreenHandle>(null);
   // Once a bill is settled, the clerk's next move is the next patient.
   const main: ActionName = bill.due > 0 ? 'pay' : 'newBill';
 
@@ -46,6 +47,7 @@ function BillDetail({ read, bill }: LoadedBill): ReactElement {
 
   return (
     <Screen
+      ref={screen}
       back
       compact
       title={bill.patient.name}
@@ -59,7 +61,15 @@ function BillDetail({ read, bill }: LoadedBill): ReactElement {
       }
     >
       <ReadNotice read={read} />
-      <BillSheets bill={bill} open={sheet} onChange={setSheet} />
+      <BillSheets
+        bill={bill}
+        open={sheet}
+        onChange={(open) => {
+          setSheet(open);
+          // The new balance, or the notice of what was left unsaved, is at the top.
+          screen.current?.scrollToTop();
+        }}
+      />
       <BillSummaryCard bill={bill} />
       {button('useAdvance')}
       {button('refundAdvance')}

@@ -47,7 +47,10 @@ export function FormSheet<Name extends EndpointName, Values>(
         visible={open}
         title={title}
         subtitle={props.subtitle}
-        onClose={onClose}
+        onClose={() => {
+          form.clearConflict();
+          onClose();
+        }}
         footer={
           !stale && (
             <>

@@ -20,7 +20,7 @@ export function ReasonField({ value, usual, error, onChange }: Props): ReactElem
         error={error}
         onChangeText={onChange}
       />
-      <ChipRow scroll>
+      <ChipRow>
         {usual.map((reason) => (
           <Chip
             key={reason}
