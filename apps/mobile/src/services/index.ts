@@ -1,7 +1,6 @@
 // What a screen needs in order to know who is there, to read and to save.
 export { useOnline } from '@/stores/connection';
 export { serverInstant, useBranchLabel, useCan, useSession, useToday } from '@/stores/session';
-export { onSessionEnd } from './account/sessionLife';
 export { callApi } from './api';
 export * from './forms/useForm';
 export * from './reads/useRead';

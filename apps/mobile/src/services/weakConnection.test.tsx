@@ -53,6 +53,16 @@ describe('reading', () => {
     await screen.findByRole('button', { name: 'Add payment' });
   });
 
+  test("a colleague's change shows on returning to a tab", async () => {
+    await renderApp('frontdesk', '/billing');
+    await screen.findByText('Asha Verma');
+    fireEvent.press(screen.getByRole('tab', { name: 'More' }));
+    const body = { version: bill.patient.version, name: 'Asha Sharma' };
+    await clerk.api.correctPatient({ params: { id: bill.patientId }, body });
+    fireEvent.press(screen.getByRole('tab', { name: 'Billing' }));
+    await screen.findByText('Asha Sharma');
+  });
+
   test('a record that the user may no longer see is dropped, offline too', async () => {
     await renderApp('frontdesk', `/bills/${bill.id}`);
     await screen.findByText('Asha Verma');

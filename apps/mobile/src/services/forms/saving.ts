@@ -158,7 +158,7 @@ export async function save(form: Saver, request: WriteRequest): Promise<unknown>
   } catch (error) {
     const { outcomeUnknown, code, body } = error as ApiError;
     if (outcomeUnknown) {
-      updateForm(form.id, { busy: false });
+      updateForm(form.id, { busy: false, restored: false });
       return settle(form, { request, error: error as ApiError });
     }
     if (code === 'key_reused') return resolveLateSave(form, writeKey);

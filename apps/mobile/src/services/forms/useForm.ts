@@ -117,7 +117,8 @@ export function useForm<Name extends EndpointName, Values extends object>(
   useLayoutEffect(() => {
     const state = formState(id);
     if (!state) return;
-    const restored = !!state.values;
+    // Input whose save may have gone through must not be called unsaved.
+    const restored = !!state.values && !state.unsettled;
     const conflict = restored && state.conflict;
     updateForm(id, { restored, conflict, errors: undefined, problem: undefined });
   }, [id]);
