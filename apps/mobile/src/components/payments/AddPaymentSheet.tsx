@@ -1,8 +1,10 @@
 import { formatRupees, planReceipts } from '@pathlab/domain';
 import { useState, type ReactElement } from 'react';
-import { showToast } from '@/components';
-import { BillSheet, type BillSheetProps } from '@/components/billing/saving/BillSheet';
-import { useRecordForm } from '@/components/billing/saving/useRecordForm';
+import {
+  BillSheet,
+  useBillSheet,
+  type BillSheetProps,
+} from '@/components/billing/saving/BillSheet';
 import { BalanceAfter } from './BalanceAfter';
 import { describeLines, savedMessage } from './modes';
 import { PaymentForm } from './PaymentForm';
@@ -19,18 +21,12 @@ const RECORDED = 'Payment recorded';
 export function AddPaymentSheet(props: BillSheetProps): ReactElement {
   const { bill } = props;
   const [toast, setToast] = useState(RECORDED);
-  const record = useRecordForm({
+  const record = useBillSheet(props, {
     endpoint: 'addPayments',
-    record: bill.id,
     title: 'Add payment',
-    current: bill,
-    editing: props.open,
     start: ({ version, due }) => ({ version, due, lines: [blankPayment()] }),
     redact: withoutCardNumbers,
-    onSaved() {
-      props.onClose();
-      showToast(toast);
-    },
+    done: toast,
   });
   const { version, due, lines } = record.values;
   const total = shownTotal(lines, due);

@@ -65,7 +65,7 @@ export function CollectionsScreen(): ReactElement {
         <PaymentRow
           payment={payment}
           title={payment.patientName}
-          subtitle={`${paymentTitle(payment)} · ${whoAndWhen(payment, today)}`}
+          subtitle={`${paymentTitle(payment)}\n${whoAndWhen(payment, today)}`}
           billNumber={payment.billNumber}
           onPress={() => router.push(`/bills/${payment.billId}`)}
         />

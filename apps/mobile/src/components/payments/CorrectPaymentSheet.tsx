@@ -1,10 +1,13 @@
 import type { BillPayment } from '@pathlab/contract';
 import { formatDay, formatRupees, paise, planCorrection, paymentTitle } from '@pathlab/domain';
 import type { ReactElement } from 'react';
-import { SectionLabel, showToast, Text } from '@/components';
-import { BillSheet, type BillSheetProps } from '@/components/billing/saving/BillSheet';
+import { SectionLabel, Text } from '@/components';
+import {
+  BillSheet,
+  useBillSheet,
+  type BillSheetProps,
+} from '@/components/billing/saving/BillSheet';
 import { ReasonField } from '@/components/billing/saving/ReasonField';
-import { useRecordForm } from '@/components/billing/saving/useRecordForm';
 import { describeLines } from './modes';
 import { PaymentForm } from './PaymentForm';
 import { blankPayment, planPayments, withoutCardNumbers } from './typedPayments';
@@ -18,22 +21,17 @@ export function CorrectPaymentSheet({
   const { bill } = props;
   const { mode, ref, cardLast4 } = payment;
   const amount = paise(Math.abs(payment.amount));
-  const record = useRecordForm({
+  const record = useBillSheet(props, {
     endpoint: 'correctPayment',
     record: payment.id,
     title: 'Correct payment',
-    current: bill,
-    editing: props.open,
     start: ({ version }) => ({
       version,
       reason: '',
       lines: [{ ...blankPayment(mode ?? undefined), ref, cardLast4 }],
     }),
     redact: withoutCardNumbers,
-    onSaved() {
-      props.onClose();
-      showToast('Payment corrected');
-    },
+    done: 'Payment corrected',
   });
   const { form, status } = record;
   const { version, reason, lines } = record.values;

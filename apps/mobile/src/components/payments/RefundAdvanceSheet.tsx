@@ -1,8 +1,10 @@
 import { formatRupees, planRefunds } from '@pathlab/domain';
 import type { ReactElement } from 'react';
-import { showToast } from '@/components';
-import { BillSheet, type BillSheetProps } from '@/components/billing/saving/BillSheet';
-import { useRecordForm } from '@/components/billing/saving/useRecordForm';
+import {
+  BillSheet,
+  useBillSheet,
+  type BillSheetProps,
+} from '@/components/billing/saving/BillSheet';
 import { describeLines } from './modes';
 import { PaymentForm } from './PaymentForm';
 import { describeHeld, UNDECIDED } from './surplus';
@@ -11,18 +13,12 @@ import { planPayments, shownTotal, withoutCardNumbers } from './typedPayments';
 export function RefundAdvanceSheet(props: BillSheetProps): ReactElement {
   const { bill } = props;
   const { advance, payments } = bill;
-  const record = useRecordForm({
+  const record = useBillSheet(props, {
     endpoint: 'refundAdvance',
-    record: bill.id,
     title: 'Refund advance',
-    current: bill,
-    editing: props.open,
     start: ({ version }) => ({ version, lines: UNDECIDED.lines }),
     redact: withoutCardNumbers,
-    onSaved() {
-      props.onClose();
-      showToast('Refund recorded');
-    },
+    done: 'Refund recorded',
   });
   const { version, lines } = record.values;
   const label = `Refund ${formatRupees(lines ? shownTotal(lines, advance) : advance)}`;

@@ -1,23 +1,20 @@
 import { formatRupees, paise, usableAdvance } from '@pathlab/domain';
 import type { ReactElement } from 'react';
-import { Card, Divider, KeyValue, showToast, Text } from '@/components';
-import { BillSheet, type BillSheetProps } from '@/components/billing/saving/BillSheet';
-import { useRecordForm } from '@/components/billing/saving/useRecordForm';
+import { Card, Divider, KeyValue, Text } from '@/components';
+import {
+  BillSheet,
+  useBillSheet,
+  type BillSheetProps,
+} from '@/components/billing/saving/BillSheet';
 
 export function UseAdvanceSheet(props: BillSheetProps): ReactElement {
   const { bill } = props;
   const amount = usableAdvance(bill.availableAdvance, bill.due);
-  const record = useRecordForm({
+  const record = useBillSheet(props, {
     endpoint: 'applyAdvance',
-    record: bill.id,
     title: 'Use advance',
-    current: bill,
-    editing: props.open,
     start: ({ version }) => ({ version }),
-    onSaved() {
-      props.onClose();
-      showToast('Advance used');
-    },
+    done: 'Advance used',
   });
   const label = `Use ${formatRupees(amount)} advance`;
   const body = { version: record.values.version, amount };

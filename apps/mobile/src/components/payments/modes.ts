@@ -26,7 +26,7 @@ export const describeLines = (lines: readonly TypedPayment[], target: Paise): st
     .map(({ mode, amount }) => `${PAYMENT_MODE_LABELS[mode]} ${formatRupees(amountOrZero(amount))}`)
     .join(' + ');
 
-/** The toast after a save. It repeats the change, which is often handed over only then. */
+/** The toast after a save. It repeats any change, which is often handed over only then. */
 export function savedMessage(saved: string, lines: readonly TypedPayment[], due: Paise): string {
   const change = changeToGive(lines, due);
   return change > 0 ? `${saved}. Give ${formatRupees(change)} change.` : saved;

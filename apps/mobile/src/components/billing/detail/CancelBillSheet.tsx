@@ -1,29 +1,21 @@
 import { NO_CHARGE } from '@pathlab/domain';
 import type { ReactElement } from 'react';
-import { showToast } from '@/components';
 import { readSurplus, UNDECIDED } from '@/components/payments/surplus';
 import { SurplusFields } from '@/components/payments/SurplusFields';
 import { withoutCardNumbers } from '@/components/payments/typedPayments';
-import { BillSheet, type BillSheetProps } from '../saving/BillSheet';
+import { BillSheet, useBillSheet, type BillSheetProps } from '../saving/BillSheet';
 import { ReasonField } from '../saving/ReasonField';
-import { useRecordForm } from '../saving/useRecordForm';
 
 const USUAL_REASONS = ['Patient left', 'Billed twice', 'Wrong patient'];
 
 export function CancelBillSheet(props: BillSheetProps): ReactElement {
   const { bill } = props;
-  const record = useRecordForm({
+  const record = useBillSheet(props, {
     endpoint: 'cancelBill',
-    record: bill.id,
     title: 'Cancel bill',
-    current: bill,
-    editing: props.open,
     start: ({ version }) => ({ version, reason: '', ...UNDECIDED }),
     redact: withoutCardNumbers,
-    onSaved() {
-      props.onClose();
-      showToast('Bill cancelled');
-    },
+    done: 'Bill cancelled',
   });
   const { form, values, status } = record;
   const { version, reason } = values;

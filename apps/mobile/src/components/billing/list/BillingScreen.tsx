@@ -90,7 +90,7 @@ export function BillingScreen(): ReactElement {
             <EmptyState
               icon="search"
               title="No bills match"
-              message="Try part of a name, a phone number or the end of a bill number."
+              message="Check the search and the filters."
               action={{ label: 'Show all bills', onPress: showAll }}
             />
           ) : (

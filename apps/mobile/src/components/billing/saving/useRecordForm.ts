@@ -7,10 +7,11 @@ type FormOptions<Name extends EndpointName, Values extends object> = Parameters<
   typeof useForm<Name, Values>
 >[0];
 
-interface Options<Name extends EndpointName, Current, Values extends object> extends Omit<
-  FormOptions<Name, Values>,
-  'initial'
-> {
+export interface RecordFormOptions<
+  Name extends EndpointName,
+  Current,
+  Values extends object,
+> extends Omit<FormOptions<Name, Values>, 'initial'> {
   /** The bill or patient as last read. */
   current: Current;
   /** While true, the form keeps to the record that the user first saw. */
@@ -45,7 +46,7 @@ export function useRecordForm<
   editing,
   start,
   ...options
-}: Options<Name, Current, Values>): RecordForm<Name, Values> {
+}: RecordFormOptions<Name, Current, Values>): RecordForm<Name, Values> {
   const [seen, setSeen] = useState(current);
   const [saved, setSaved] = useState(false);
   if (!editing && seen !== current) setSeen(current);
