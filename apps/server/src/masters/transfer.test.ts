@@ -186,7 +186,7 @@ describe('ranges', () => {
   const HEADINGS = 'test,parameter,sex,from age,below age,low,high\n';
 
   it('are refused where two fit the same patient, naming both rows', async () => {
-    const file = `${HEADINGS}CBC,HB,M,18,,13,17\nCBC,HB,F,18,,12,15\nCBC,HB,,12 years,19y,11,16`;
+    const file = `${HEADINGS}CBC,HB,M,18 years,,13,17\nCBC,HB,F,18 Yrs,,12,15\nCBC,HB,,12 years,19y,11,16`;
     expect(await problemsOf(upload(owner, 'ranges', file))).toEqual([
       [4, 'below age', expect.stringMatching(/same sex and age.*overlaps row 2/)],
     ]);
@@ -198,6 +198,12 @@ describe('ranges', () => {
       [2, 'low', expect.stringContaining('low limit above its high')],
       [3, 'parameter', 'CBC has no parameter with the code HGB.'],
       [4, 'from age', expect.stringContaining('end before they start')],
+    ]);
+  });
+
+  it('do not guess whether an age is in years or in months', async () => {
+    expect(await problemsOf(upload(owner, 'ranges', `${HEADINGS}CBC,HB,,0,3,16,20`))).toEqual([
+      [2, 'below age', expect.stringContaining('age with its unit')],
     ]);
   });
 
@@ -220,11 +226,11 @@ describe('ranges', () => {
   });
 
   it('never print the old limits in words beside new ones', async () => {
-    const edited = 'test,parameter,from age,high,text\nTSH,TSH,18,5,0.4–4.0';
+    const edited = 'test,parameter,from age,high,text\nTSH,TSH,18y,5,0.4–4.0';
     expect(await problemsOf(upload(owner, 'ranges', edited))).toEqual([
       [2, 'text', expect.stringContaining('change or empty this text')],
     ]);
-    await upload(owner, 'ranges', 'test,parameter,from age,high\nTSH,TSH,18,5');
+    await upload(owner, 'ranges', 'test,parameter,from age,high\nTSH,TSH,18y,5');
     expect(await rowsFor('ranges', 'TSH')).toMatchObject([{ low: '0.4', high: '5', text: '' }]);
   });
 

@@ -147,19 +147,17 @@ const limit = (unbounded: RegExp): Column<number | null> =>
 export const lowLimit = limit(MINUS_INFINITY);
 export const highLimit = limit(PLUS_INFINITY);
 
-const AGE = /^(\d{1,5})(?:\.0+)?\s*(y|yrs?|years?|m|mo|months?|d|days?)?$/i;
-const OLDEST: Record<Age['unit'], number> = { year: 200, month: 2400, day: 73_050 };
+const AGE = /^(\d{1,4})\s*(y|yrs?|years?|m|mo|months?|d|days?)$/i;
 
-/** A bare number is years. */
+/** Labs keep ages in years, in months and in days, so a number without its unit is refused. */
 const age = orNone<Age | null>({
   read(text) {
     if (NOTHING.test(text.trim())) return accept(null);
-    const [, count, typedUnit = 'y'] = AGE.exec(text.trim()) ?? [];
+    const [, count, typedUnit = ''] = AGE.exec(text.trim()) ?? [];
     const unit = AGE_UNITS.find((name) => name[0] === typedUnit[0]?.toLowerCase());
-    if (!count || !unit) return unreadable('Give a whole age, such as 18 years or 28 days.');
-    return Number(count) > OLDEST[unit]
-      ? unreadable('Nobody is this old. Name the unit, such as 365 days.')
-      : accept({ count: Number(count), unit });
+    return unit
+      ? accept({ count: Number(count), unit })
+      : unreadable('Give a whole age with its unit, such as 18 years, 6 months or 28 days.');
   },
   write: (value) => (value ? formatAge(value) : ''),
 });
@@ -168,10 +166,7 @@ const age = orNone<Age | null>({
 export const startingAge: Column<Age | null> = {
   ...age,
   prefix: 'from ',
-  read(text) {
-    const read = age.read(text);
-    return read.ok && read.value?.count === 0 ? accept(null) : read;
-  },
+  read: (text) => (/^0(\.0+)?\s*[a-z]*$/i.test(text.trim()) ? accept(null) : age.read(text)),
 };
 
 export const endingAge: Column<Age | null> = {
