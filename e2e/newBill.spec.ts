@@ -70,11 +70,13 @@ test('two walk-in tests paid in cash are settled, and the dashboard agrees', asy
 });
 
 test('a known patient, two common tests and exact cash take nine taps', async ({ page, lab }) => {
-  const desk = await lab.signIn('frontdesk');
-  await billPatient(desk, ['TSH'], { patient: { name: 'Zubin Dastur', ageYears: 60, sex: 'M' } });
+  const desk = await lab.signIn('frontdesk', { orgCode: 'OTHER' });
+  await billPatient(desk, ['CBC', 'URINE'], {
+    patient: { name: 'Zubin Dastur', ageYears: 60, sex: 'M' },
+  });
   const ui = counter(page);
   await page.setViewportSize({ width: 360, height: 640 });
-  await signIn(page, 'frontdesk');
+  await signIn(page, 'frontdesk', 'OTHER');
   await page.getByRole('tab', { name: 'Billing' }).click();
 
   let taps = 0;
@@ -90,15 +92,15 @@ test('a known patient, two common tests and exact cash take nine taps', async ({
   await tap(ui.button(/^Zubin Dastur/));
   await tap(ui.button('Next: Tests'));
   const common = page.getByRole('group', { name: 'Often billed' }).getByRole('checkbox');
-  await tap(common.nth(0));
-  await tap(common.nth(1));
+  await tap(common.filter({ hasText: 'CBC' }));
+  await tap(common.filter({ hasText: 'Urine' }));
   await tap(ui.button('Next: Discount'));
   await tap(ui.button('Next: Payment'));
   await expect(ui.shown('total')).toBeInViewport();
   await tap(ui.radio(/^Cash/));
   await tap(ui.button('Save bill'));
 
-  await ui.expectFigures({ status: 'Settled' });
+  await ui.expectFigures({ status: 'Settled', paid: '₹500' });
   await expect(ui.shown('item')).toHaveCount(2);
   expect(taps).toBe(9);
 });
