@@ -290,3 +290,11 @@ it('changes neither a saved bill nor a verified result when masters change', asy
   await upload(owner, 'panels', 'code,name,price,tests\nTHYROID,Renamed,1,T3');
   expect(await records()).toEqual(before);
 });
+
+it('verifies a waiting result with the flag that its new range gives', async () => {
+  const { samples } = await billPatient(owner, ['TSH']);
+  const sample = await enterResults(owner, samples[0]!, { TSH: '4.5' });
+  await upload(owner, 'ranges', 'test,parameter,low,high\nTSH,TSH,1,9', REMOVING);
+  const { tests } = await verifySample(owner, sample);
+  expect(tests[0]!.parameters[0]).toMatchObject({ refHigh: 9, result: { flag: 'normal' } });
+});
