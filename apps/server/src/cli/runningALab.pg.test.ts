@@ -46,7 +46,8 @@ async function newMachine() {
   onTestFinished(() => cluster.stop());
   const { hostname: PGHOST, port: PGPORT } = new URL(cluster.url);
   // The page makes this role itself, with fewer rights.
-  await run([postgresProgram('dropuser'), '-U', 'postgres', 'pathlab'], { PGHOST, PGPORT });
+  const dropRole = 'reassign owned by pathlab to postgres; drop role pathlab';
+  await run([postgresProgram('psql'), '-U', 'postgres', '-c', dropRole], { PGHOST, PGPORT });
   await follow('Create the database', { PGHOST, PGPORT });
   return {
     DATABASE_URL: `postgres://pathlab@${PGHOST}:${PGPORT}/pathlab`,
