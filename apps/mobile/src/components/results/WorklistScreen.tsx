@@ -10,6 +10,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Badge, EmptyState, ListRow, SearchField, Segments, Text } from '@/components';
 import { PagedScreen } from '@/components/data';
+import { useSettled } from '@/lib/useSettled';
 import { useBranchLabel, useCan, useList, useSession, useToday } from '@/services';
 import { FlagBadge } from './FlagBadge';
 import { joinParts } from './wording';
@@ -34,7 +35,7 @@ export function WorklistScreen(): ReactElement {
   const verifies = useCan('verifyResults');
   const [queue, setQueue] = useState<WorkQueue>(verifies ? 'verify' : 'enter');
   const [search, setSearch] = useState('');
-  const q = search.trim();
+  const q = useSettled(search.trim());
   const list = useList('getWorklist', { query: { branchId: branch.id, queue, q: q || undefined } });
   const counts = list.data?.counts;
 

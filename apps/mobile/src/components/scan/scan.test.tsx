@@ -1,0 +1,77 @@
+import { Camera } from 'expo-camera';
+import { Linking } from 'react-native';
+import { fireEvent, lab, renderApp, screen, waitFor } from '@/testing/app';
+import { billTube } from '@/testing/samples';
+import { press, type } from '@/testing/steps';
+
+jest.mock('expo-camera', () => ({
+  CameraView: 'CameraView',
+  Camera: { requestCameraPermissionsAsync: jest.fn() },
+}));
+
+beforeEach(() => Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted: true }));
+
+async function holdUp(data) {
+  const camera = await screen.findByTestId('camera');
+  for (let frame = 0; frame < 2; frame++) fireEvent(camera, 'barcodeScanned', { data });
+}
+
+test("a technician's scan opens the sample, and the camera stops", async () => {
+  const tube = await billTube(['TSH']);
+  const app = await renderApp('technician', '/scan');
+  await holdUp(tube.barcode);
+  await screen.findByLabelText('TSH');
+  expect(app.getPathname()).toBe(tube.url);
+  expect(screen.queryByTestId('camera', { includeHiddenElements: true })).toBeNull();
+});
+
+test("the front desk's scan opens the bill", async () => {
+  const tube = await billTube(['TSH']);
+  const app = await renderApp('frontdesk', '/scan');
+  await holdUp(tube.barcode);
+  await waitFor(() => expect(app.getPathname()).toBe(`/bills/${tube.bill.id}`));
+});
+
+test('the torch button lights the torch', async () => {
+  await renderApp('technician', '/scan');
+  await press('Turn the torch on');
+  expect(screen.getByTestId('camera').props.enableTorch).toBe(true);
+});
+
+test('offline, a scan says so and can be tried again', async () => {
+  const tube = await billTube(['TSH']);
+  await renderApp('technician', '/scan');
+  lab.setOffline(true);
+  await holdUp(tube.barcode);
+  await screen.findByText('Offline');
+  expect(screen.queryByText('No bill for this sample')).toBeNull();
+  lab.setOffline(false);
+  await press('Try again');
+  await screen.findByLabelText('TSH');
+});
+
+test('with the camera blocked, Settings is offered, and a mistyped ID is pointed out', async () => {
+  Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  const { barcode } = await billTube(['TSH']);
+  await renderApp('technician', '/scan');
+  await press('Open settings');
+  expect(openSettings).toHaveBeenCalled();
+
+  await type('Sample ID', barcode.slice(0, -1) + ((Number(barcode.at(-1)) + 1) % 10));
+  await press('Open');
+  await screen.findByText('No bill for this sample');
+  expect(screen.getByText(/has a wrong digit/)).toBeTruthy();
+});
+
+test('a pre-printed label is linked after a yes, with its leading zeros', async () => {
+  const tube = await billTube(['TSH']);
+  await renderApp('technician', tube.url);
+  await press('About this tube');
+  await press('Link a pre-printed label');
+  await holdUp('000451');
+  await press('Link label');
+  await screen.findByText('Label 000451 linked');
+  const found = await tube.staff.api.lookUpSample({ query: { barcode: '000451' } });
+  expect(found.id).toBe(tube.id);
+});
