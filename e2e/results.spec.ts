@@ -55,6 +55,9 @@ test('the worklist puts a critical value first, searches, and leads on to the ne
   await expect(page.getByRole('dialog')).toContainText('6.9 mmol/L');
   await expectAccessible(page);
   await button(page, 'Verify 3 results').click();
+  await button(page, 'Report').click();
+  await expect(page).toHaveURL(/\/report\//);
+  await page.goBack();
   await button(page, 'Next sample: Ravi Menon').click();
   await expect(page).toHaveURL(routine.url);
   await expect(page.getByRole('heading', { name: 'Ravi Menon' })).toBeVisible();

@@ -1,6 +1,6 @@
 import type { Sample, SampleParameter, SampleTest } from '@pathlab/contract';
 import { describePatient, labDay } from '@pathlab/domain';
-import { router } from 'expo-router';
+
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { EmptyState, Screen, showToast } from '@/components';
@@ -99,12 +99,6 @@ export function ResultEntry({ read, latest, fresh }: Props): ReactElement {
           useBranchLabel(sample.branchId),
         )}
         actions={[
-          {
-            icon: 'document-text-outline',
-            label: 'Open the report',
-            variant: 'quiet',
-            onPress: () => router.push(`/report/${sample.billId}`),
-          },
           {
             icon: 'ellipsis-vertical',
             label: 'About this tube',

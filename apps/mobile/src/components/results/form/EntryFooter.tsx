@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { Banner, Button, Row } from '@/components';
 import { SaveButton, SaveNotice } from '@/components/data';
 import { useCan, useFormStatus, useFormValue, type FormHandle } from '@/services';
-import { evaluationOf, parametersOf } from '../draft';
+import { evaluationOf, parametersOf, valuePath } from '../draft';
 import { stopTyping, useBench } from './bench';
 import { KeypadBar } from './KeypadBar';
 import { NextSample } from './NextSample';
@@ -27,7 +27,7 @@ interface Props {
 export function EntryFooter(props: Props): ReactElement {
   const { verifying, outdated, fresh, worked, onSave, onVerify, onReview } = props;
   const { sample, form, cursor, frozen } = useBench();
-  const { dirty, canSave } = useFormStatus(form);
+  const { dirty, canSave, errors } = useFormStatus(form);
   const verifyUnsettled = useFormStatus(verifying).unsettled;
   const verifies = useCan('verifyResults');
   const hasVerifiable = useFormValue(
@@ -76,12 +76,14 @@ export function EntryFooter(props: Props): ReactElement {
       onPress={onVerify}
     />
   );
+  // The refusal is beside its field, which a banner above the keyboard would push out of view.
+  const refusedInPlace = keyboardUp && !!active && !!errors?.[valuePath(form.get(), active.id)];
   const allEntered = sample.stage === 'complete' || sample.stage === 'verified';
   const finished = !dirty && !active && !hasVerifiable && (worked || allEntered);
 
   return (
     <>
-      <SaveNotice form={verifyUnsettled ? verifying : form} />
+      {!refusedInPlace && <SaveNotice form={verifyUnsettled ? verifying : form} />}
       {active && <KeypadBar parameter={active}>{keyboardUp && save}</KeypadBar>}
       {finished && <NextSample queue={verifies ? 'verify' : 'enter'} />}
       {!finished && !(active && keyboardUp) && (

@@ -1,24 +1,24 @@
 import type { WorkQueue } from '@pathlab/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Button, Row } from '@/components';
+import { Button, IconButton, Row } from '@/components';
 import { useRead } from '@/services';
 import { useBench } from './bench';
 
-/** Once a tube is done with: the one at the head of the queue, or the scanner. */
+/** Once a tube is done with: its report, the scanner, or the head of the queue. */
 export function NextSample({ queue }: { queue: WorkQueue }): ReactElement {
-  const { id, branchId } = useBench().sample;
+  const { id, billId, branchId } = useBench().sample;
   // Two, as this one may still head the queue.
   const { data } = useRead('getWorklist', { query: { branchId, queue, limit: 2 } });
   const next = data?.items.find((item) => item.id !== id);
   return (
     <Row>
-      <Button
-        variant="secondary"
+      <IconButton
         icon="barcode-outline"
-        label="Scan"
+        label="Scan the next tube"
         onPress={() => router.replace('/scan')}
       />
+      <Button variant="secondary" label="Report" onPress={() => router.push(`/report/${billId}`)} />
       {next ? (
         <Button
           grow

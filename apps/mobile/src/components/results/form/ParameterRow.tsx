@@ -69,7 +69,7 @@ export const ParameterRow = memo(function ParameterRow({ parameter, onOptions }:
             </Text>
             <Icon
               name={calculated ? 'calculator-outline' : 'chevron-down'}
-              size={13}
+              size={calculated ? 16 : 13}
               color="faint"
             />
           </Row>

@@ -31,6 +31,14 @@ export function TubeSheet({ visible, outdated, onClose, onCorrected }: Props): R
         </Card>
         <View>
           <OptionRow
+            icon="document-text-outline"
+            label="Open the report"
+            onPress={() => {
+              onClose();
+              router.push(`/report/${sample.billId}`);
+            }}
+          />
+          <OptionRow
             icon="time-outline"
             label="Correct the collection time"
             subtitle={outdated ? 'Review the changes to this sample first' : undefined}
