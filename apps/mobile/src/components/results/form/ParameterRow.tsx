@@ -8,7 +8,7 @@ import {
   NO_RANGE,
 } from '@pathlab/domain';
 import { memo, useId, useState, type ReactElement } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 import { Badge, FieldError, Icon, Row, SwitchRow, Text, Touchable } from '@/components';
 import { useToday } from '@/services';
 import { space, themedStyles } from '@/theme';
@@ -24,6 +24,9 @@ import { ValueField } from './ValueField';
 const NARROW_TEXT = 26;
 const NARROW_UNIT = 4;
 const NARROW_FONT_SCALE = 1.3;
+
+// On each keystroke Chromium's autofill reads the field's whole form, so each has one of its own.
+const OWN_FORM = Platform.OS === 'web' ? 'form' : undefined;
 
 interface Props {
   parameter: SampleParameter;
@@ -57,7 +60,7 @@ export const ParameterRow = memo(function ParameterRow({ parameter, onOptions }:
 
   return (
     <View style={styles.row} testID={`row-${parameter.code}`}>
-      <View style={wide ? styles.stacked : styles.beside}>
+      <View role={OWN_FORM} style={wide ? styles.stacked : styles.beside}>
         <Touchable
           accessibilityHint="Shows more options"
           onPress={() => onOptions(parameter)}

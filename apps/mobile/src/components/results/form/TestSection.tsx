@@ -1,7 +1,7 @@
 import type { SampleParameter, SampleTest } from '@pathlab/contract';
 import { fillBlanksWithNormal, isCommentLocked } from '@pathlab/domain';
 import { Fragment, memo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Badge, Banner, Button, Column, Field, Row, Text } from '@/components';
 import { useFormValue } from '@/services';
 import { space } from '@/theme';
@@ -16,13 +16,16 @@ interface Props {
   onOptions: (parameter: SampleParameter) => void;
 }
 
+// A browser lays out every row of a flex column again when one of them changes.
+const plainFlow: object | false = Platform.OS === 'web' && { display: 'block' };
+
 type OfTest = Pick<Props, 'test'>;
 
 export const TestSection = memo(function TestSection({ test, onNotPerformed, onOptions }: Props) {
   const lastOfDifferential = test.parameters.filter(({ differential }) => differential).at(-1);
   const unfinished = test.parameters.some(({ result, optional }) => !result && !optional);
   return (
-    <View>
+    <View style={plainFlow}>
       <Row style={styles.heading}>
         <View style={styles.fill}>
           <Text role="heading" aria-level={2} variant="barTitle">

@@ -10,10 +10,8 @@ import type { RowState } from './useRow';
 // Text wraps and its field grows, so that no part of a result is ever out of sight.
 const GROWING: TextInputProps = { multiline: true, scrollEnabled: false };
 // On a phone, the field and the screen see to these themselves.
-const inBrowser: object | false = Platform.OS === 'web' && {
-  fieldSizing: 'content',
-  scrollMarginBlock: 72,
-};
+const growsInBrowser: object | false = Platform.OS === 'web' && { fieldSizing: 'content' };
+const clearOfFooter: object | false = Platform.OS === 'web' && { scrollMarginBlock: 72 };
 // A browser's multi-line field submits only if it also blurs.
 const RETURN_MOVES_ON: TextInputProps = {
   enterKeyHint: 'next',
@@ -79,8 +77,8 @@ export function ValueField({
       }
       style={style}
       inputStyle={[
-        inBrowser,
-        kind === 'numeric' ? !wordsOnly && styles.number : styles.text,
+        clearOfFooter,
+        kind === 'numeric' ? !wordsOnly && styles.number : [styles.text, growsInBrowser],
         long && !fixed && styles.paragraphs,
         !long && row.flag && isAbnormal(row.flag) && styles.flagged,
         row.flag === 'critical' && styles.critical,
