@@ -39,7 +39,7 @@ test('sharing a verified report on letterhead turns its badge purple and shows i
   expect(shared.fileName).toMatch(/^Report-MN-[\d-]+\.pdf$/);
   expect(shared.pages[0].images).toBe(2);
 
-  await page.getByRole('button', { name: /^History/ }).click();
+  await page.getByRole('button', { name: /History$/ }).click();
   await expect(page.getByRole('dialog')).toContainText(/shared, letterhead.*Pooja Nair/);
   await button(page, 'Close').click();
   await button(page, 'Go back').click();

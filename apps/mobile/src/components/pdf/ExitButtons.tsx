@@ -1,6 +1,7 @@
 import type { ReportEventKind } from '@pathlab/domain';
 import { useState, type ReactElement } from 'react';
-import { askUser, Button, Row, type IconName } from '@/components';
+import { askUser, Button, Row, Text, type IconName } from '@/components';
+import { useOnline } from '@/services';
 import { pdfExits } from '@/services/pdfs/exits';
 import type { Pdf } from '@/services/pdfs/pdf';
 
@@ -11,13 +12,14 @@ export const EXITS: Record<ReportEventKind, { label: string; icon: IconName }> =
 };
 
 interface Props {
-  disabled: boolean;
+  disabled?: boolean;
   /** Clears the PDF with the server. Gives nothing if it may not leave. */
   release: (kind: ReportEventKind) => Promise<Pdf | undefined>;
 }
 
 /** Download, Print and Share. */
 export function ExitButtons({ disabled, release }: Props): ReactElement {
+  const online = useOnline();
   const [underWay, setUnderWay] = useState<ReportEventKind>();
 
   const leave = (kind: ReportEventKind): void => {
@@ -38,16 +40,23 @@ export function ExitButtons({ disabled, release }: Props): ReactElement {
       icon={kind === 'shared' ? EXITS[kind].icon : undefined}
       variant={kind === 'shared' ? 'primary' : 'secondary'}
       busy={underWay === kind}
-      disabled={disabled || (underWay !== undefined && underWay !== kind)}
+      disabled={disabled || !online || (underWay !== undefined && underWay !== kind)}
       onPress={() => leave(kind)}
     />
   );
 
   return (
-    <Row gap="sm" wrap>
-      {button('downloaded')}
-      {button('printed')}
-      {button('shared')}
-    </Row>
+    <>
+      {!online && (
+        <Text variant="note" color="secondary">
+          Sharing needs a connection.
+        </Text>
+      )}
+      <Row gap="sm" wrap>
+        {button('downloaded')}
+        {button('printed')}
+        {button('shared')}
+      </Row>
+    </>
   );
 }

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Screen, Text } from '@/components';
+import { Screen } from '@/components';
 import { ReadNotice } from '@/components/data';
 import { callApi, useBranchLabel, useFile, useOnline } from '@/services';
 import { ExitButtons } from '../pdf/ExitButtons';
@@ -21,19 +21,8 @@ export function ReceiptScreen(): ReactElement {
       subtitle={useBranchLabel()}
       actions={file.data ? [zoomButton] : []}
       pinned={(!online || !!file.error) && <ReadNotice read={file} />}
-      footer={
-        file.data && (
-          <>
-            {!online && (
-              <Text variant="note" color="secondary">
-                Sharing needs a connection, to check that this copy is current.
-              </Text>
-            )}
-            {/* Fetched afresh, so that what leaves includes a payment just taken elsewhere. */}
-            <ExitButtons disabled={!online} release={() => callApi('getReceiptPdf', request)} />
-          </>
-        )
-      }
+      // Fetched afresh, so that what leaves includes a payment just taken elsewhere.
+      footer={file.data && <ExitButtons release={() => callApi('getReceiptPdf', request)} />}
     >
       <PdfViewer file={file} zoom={zoom} />
     </Screen>

@@ -18,11 +18,7 @@ export function ReportHistory({ report }: { report: Report }): ReactElement {
     : 'Not printed or shared yet';
   return (
     <>
-      <Touchable
-        aria-label={`History: ${summary}`}
-        onPress={() => setOpen(true)}
-        style={styles.line}
-      >
+      <Touchable onPress={() => setOpen(true)} style={styles.line}>
         <Icon name="time-outline" size={16} color="secondary" />
         <Text variant="note" color="secondary" style={styles.summary}>
           {summary}

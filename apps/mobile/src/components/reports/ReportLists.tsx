@@ -20,15 +20,16 @@ function ReportRow({ report }: { report: ListedReport }): ReactElement {
   return (
     <ListRow
       title={patient.name}
-      subtitle={report.itemNames.join(', ')}
       trailing={stage && <ReportBadge standing={{ stage, interim, sendAgain }} />}
       chevron={!stage}
       // A role that is told no stage cannot open the report, but can open the bill.
       onPress={() => router.push(stage ? `/report/${billId}` : `/bills/${billId}`)}
     >
-      <Text variant="note" color="faint">
-        {describePatient(patient, report.day)}
-      </Text>
+      <Text
+        variant="note"
+        color="secondary"
+        numberOfLines={2}
+      >{`${describePatient(patient, report.day)} · ${report.itemNames.join(', ')}`}</Text>
       <Text variant="mono" color="faint">
         {report.billNumber}
       </Text>

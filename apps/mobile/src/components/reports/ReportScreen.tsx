@@ -2,10 +2,10 @@ import type { Report } from '@pathlab/contract';
 import { checkShareable } from '@pathlab/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState, Row, Screen, Segments, SwitchRow, Text } from '@/components';
 import { ReadFallback, ReadNotice } from '@/components/data';
-import { useBranchLabel, useFile, useOnline, useRead, useSession, type Read } from '@/services';
+import { useBranchLabel, useFile, useRead, useSession, type Read } from '@/services';
 import { PdfViewer, useZoom } from '../pdf/PdfViewer';
 import { ReportBadge } from './ReportBadge';
 import { copiesFor, revisionOf, type Copy } from './reportCopies';
@@ -26,7 +26,6 @@ function NothingToShow({ report }: { report: Report }): ReactElement {
 }
 
 function OpenReport({ report, read }: { report: Report; read: Read<Report> }): ReactElement {
-  const online = useOnline();
   const [zoom, zoomButton] = useZoom();
   const [wantsLetterhead, setWantsLetterhead] = useState(true);
   const [chosen, setChosen] = useState<Copy>();
@@ -48,18 +47,19 @@ function OpenReport({ report, read }: { report: Report; read: Read<Report> }): R
   });
   useEffect(() => catchUp(), [report.revision, report.filled]);
 
+  const notice = <ReadNotice read={file.data ? file : read} />;
   const header = (
     <>
       <View>
-        <Row spread wrap>
-          <Text variant="rowTitle" weight="semibold" style={{ flexShrink: 1 }}>
+        <Row spread>
+          <Text variant="rowTitle" weight="semibold" numberOfLines={1} style={styles.name}>
             {report.patient.name}
           </Text>
           {!report.cancelled && <ReportBadge standing={report} />}
         </Row>
         <ReportHistory report={report} />
       </View>
-      <ReadNotice read={file.data ? file : read} />
+      {notice}
       {copies.length > 1 && (
         <Segments
           label="Which copy"
@@ -84,11 +84,9 @@ function OpenReport({ report, read }: { report: Report; read: Read<Report> }): R
         onChange={setWantsLetterhead}
         disabled={!report.hasLetterhead}
       />
-      {(copy === 'preview' || !online) && (
+      {copy === 'preview' && (
         <Text variant="note" color="secondary">
-          {copy === 'preview'
-            ? 'A preview cannot be shared, printed or downloaded.'
-            : 'Sharing needs a connection, to check that this copy is current.'}
+          A preview cannot be shared, printed or downloaded.
         </Text>
       )}
       {copy === 'verified' && <ReportExits {...{ report, letterhead }} file={file.data} />}
@@ -102,7 +100,8 @@ function OpenReport({ report, read }: { report: Report; read: Read<Report> }): R
       title="Report"
       subtitle={useBranchLabel(report.branchId)}
       actions={copy ? [zoomButton] : []}
-      pinned={header}
+      // Zoomed in for reading, the page takes the header's room too.
+      pinned={zoom === 1 ? header : notice}
       footer={copy && footer}
     >
       {copy ? <PdfViewer file={file} zoom={zoom} /> : <NothingToShow report={report} />}
@@ -121,3 +120,7 @@ export function ReportScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  name: { flex: 1 },
+});
