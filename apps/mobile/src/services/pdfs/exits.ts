@@ -2,10 +2,7 @@ import { Directory } from 'expo-file-system';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { PDF_TYPE, type Pdf, type PdfExits } from './pdf';
-import { writePlainCopy } from './plainCopies';
-
-// Android hands over a link to the file, which the other app may read well after the sheet closes.
-const HAND_OVER_MS = 10 * 60_000;
+import { removeAfterHandOver, writePlainCopy } from './plainCopies';
 
 const BACKED_OUT = /CANCELL?ED|PRINT_INCOMPLETE/;
 
@@ -18,7 +15,7 @@ async function handOver(pdf: Pdf, open: (uri: string) => Promise<void>): Promise
   try {
     await open(copy.uri).catch(unlessBackedOut);
   } finally {
-    setTimeout(copy.remove, HAND_OVER_MS);
+    removeAfterHandOver(copy);
   }
 }
 

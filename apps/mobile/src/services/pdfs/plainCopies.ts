@@ -2,6 +2,11 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import type { Pdf } from './pdf';
 
+// Android hands over a link to the file, which the other app may read well after the sheet closes.
+const HAND_OVER_MS = 10 * 60_000;
+
+const removals: ReturnType<typeof setTimeout>[] = [];
+
 const copiesFolder = (): Directory => new Directory(Paths.cache, 'pdfs');
 
 function remove(folder: Directory): void {
@@ -21,4 +26,11 @@ export function writePlainCopy({ bytes, fileName }: Pdf): { uri: string; remove:
   return { uri: file.uri, remove: () => remove(folder) };
 }
 
-export const wipePlainCopies = (): void => remove(copiesFolder());
+export function removeAfterHandOver(copy: { remove: () => void }): void {
+  removals.push(setTimeout(copy.remove, HAND_OVER_MS));
+}
+
+export function wipePlainCopies(): void {
+  for (const timer of removals.splice(0)) clearTimeout(timer);
+  remove(copiesFolder());
+}
