@@ -58,7 +58,8 @@ export async function startPostgres(settings = []) {
   );
   run('pg_ctl', ...control, '-o', options.join(' '), 'start');
   const superuserUrl = `postgres://postgres@127.0.0.1:${port}/postgres`;
-  const makeOwner = 'create user pathlab createdb createrole; alter database postgres owner to pathlab';
+  const makeOwner =
+    'create user pathlab createdb createrole; alter database postgres owner to pathlab';
   run('psql', superuserUrl, '-c', makeOwner);
   return {
     url: `postgres://pathlab@127.0.0.1:${port}/postgres`,

@@ -1,5 +1,3 @@
-CREATE EXTENSION IF NOT EXISTS pg_trgm;
-
 GRANT USAGE ON SCHEMA public TO pathlab_app;
 GRANT SELECT, INSERT, UPDATE ON ALL TABLES IN SCHEMA public TO pathlab_app;
 GRANT DELETE ON sessions, sign_in_failures, user_branches, item_tests, rate_entries TO pathlab_app;
