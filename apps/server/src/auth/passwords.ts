@@ -7,11 +7,14 @@ import { only } from '../db/queries';
 import { signInFailures, users } from '../db/schema';
 import { digest, endSessionsOf } from './sessions';
 
-export const hashPassword = (password: string): Promise<string> => hash(password);
+// Argon2id at the leanest of OWASP's equivalent settings, since each hashing thread keeps its memory.
+const COST = { memoryCost: 7168, timeCost: 5 };
+
+export const hashPassword = (password: string): Promise<string> => hash(password, COST);
 
 /** For an unknown user it does the same work, so that the time taken gives nothing away. */
 export const passwordMatches = (stored: string | undefined, typed: string): Promise<boolean> =>
-  stored === undefined ? hash(typed).then(() => false) : verify(stored, typed);
+  stored === undefined ? hashPassword(typed).then(() => false) : verify(stored, typed);
 
 const failuresOf = (username: string): ReturnType<typeof eq> =>
   eq(signInFailures.usernameHash, digest(username));

@@ -3,7 +3,7 @@ import type { Instant } from '@pathlab/domain';
 import { and, eq, gt, lte, ne, sql } from 'drizzle-orm';
 import { createHash, randomBytes } from 'node:crypto';
 import { validate } from 'uuid';
-import type { Tx } from '../db/database';
+import { reusable, type Tx } from '../db/database';
 import { labs, sessions, users } from '../db/schema';
 
 export type Device = (typeof sessions.$inferSelect)['device'];
@@ -30,15 +30,8 @@ const usersBranches = sql<Caller['branches']>`(
   from user_branches ub join branches b on b.id = ub.branch_id
   where ub.user_id = sessions.user_id and b.active)`;
 
-/** Reads the user, roles, branches and add-on afresh, so a change holds from the next request. */
-export async function authenticate(
-  tx: Tx,
-  token: string,
-  now: Instant,
-  desktopOnly: boolean,
-): Promise<Caller> {
-  const tokenHash = digest(token);
-  const [row] = await tx
+const liveSession = reusable((db) =>
+  db
     .select({
       device: sessions.device,
       user: { id: users.id, username: users.username, displayName: users.displayName },
@@ -52,7 +45,24 @@ export async function authenticate(
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .innerJoin(labs, eq(labs.id, sessions.labId))
-    .where(and(eq(sessions.tokenHash, tokenHash), gt(sessions.expiresAt, now), users.active));
+    .where(
+      and(
+        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+        gt(sessions.expiresAt, sql.placeholder('now')),
+        users.active,
+      ),
+    ),
+);
+
+/** Reads the user, roles, branches and add-on afresh, so a change holds from the next request. */
+export async function authenticate(
+  tx: Tx,
+  token: string,
+  now: Instant,
+  desktopOnly: boolean,
+): Promise<Caller> {
+  const tokenHash = digest(token);
+  const [row] = await liveSession(tx, { tokenHash, now });
   if (!row) throw signedOut();
   const { device, role, branches, mobileEnabled } = row;
   if (device === 'phone' && !mobileEnabled) {

@@ -1,7 +1,7 @@
 import type { Bill } from '@pathlab/contract';
 import { reportStanding, type BillLine, type Paise } from '@pathlab/domain';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
-import type { Tx } from '../db/database';
+import { reusable, type Tx } from '../db/database';
 import { found } from '../db/queries';
 import { billChanges, billLines, bills, patients } from '../db/schema';
 import type { Context } from '../http/context';
@@ -25,33 +25,44 @@ const detailColumns = {
       and held.branch_id = bills.branch_id and held.id <> bills.id)`,
 };
 
-export const linesOfBill = async (
-  tx: Tx,
-  billId: string,
-): Promise<(BillLine & { position: number })[]> =>
-  tx.select().from(billLines).where(eq(billLines.billId, billId)).orderBy(billLines.position);
+const BILL_ID = sql.placeholder('billId');
+
+const billHead = reusable((db) =>
+  db
+    .select(detailColumns)
+    .from(bills)
+    .innerJoin(patients, eq(patients.id, bills.patientId))
+    .where(eq(bills.id, BILL_ID)),
+);
+
+const lines = reusable((db) =>
+  db.select().from(billLines).where(eq(billLines.billId, BILL_ID)).orderBy(billLines.position),
+);
+
+const changesOfBill = reusable((db) =>
+  db
+    .select({
+      id: billChanges.id,
+      at: billChanges.at,
+      userName: nameOfUser(sql`bill_changes.user_id`),
+      detail: billChanges.detail,
+    })
+    .from(billChanges)
+    .where(eq(billChanges.billId, BILL_ID))
+    .orderBy(billChanges.at, billChanges.id),
+);
+
+export const linesOfBill = (tx: Tx, billId: string): Promise<(BillLine & { position: number })[]> =>
+  lines(tx, { billId });
 
 /** The whole bill in one round trip. It checks the caller's branch. */
 export async function loadBill(ctx: Context, billId: string): Promise<Bill> {
   const { tx } = ctx;
   const [rows, items, payments, changes, samples] = await Promise.all([
-    tx
-      .select(detailColumns)
-      .from(bills)
-      .innerJoin(patients, eq(patients.id, bills.patientId))
-      .where(eq(bills.id, billId)),
+    billHead(tx, { billId }),
     linesOfBill(tx, billId),
     paymentsOfBill(tx, billId),
-    tx
-      .select({
-        id: billChanges.id,
-        at: billChanges.at,
-        userName: nameOfUser(sql`bill_changes.user_id`),
-        detail: billChanges.detail,
-      })
-      .from(billChanges)
-      .where(eq(billChanges.billId, billId))
-      .orderBy(billChanges.at, billChanges.id),
+    changesOfBill(tx, { billId }),
     samplesOfBill(ctx, billId),
   ]);
   const bill = found(rows, 'bill');

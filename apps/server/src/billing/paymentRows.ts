@@ -1,6 +1,6 @@
 import type { BillPayment } from '@pathlab/contract';
 import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import type { Tx } from '../db/database';
+import { reusable, type Tx } from '../db/database';
 import { payments } from '../db/schema';
 
 export const nameOfUser = (userId: SQLWrapper): SQL<string> =>
@@ -36,9 +36,13 @@ export const paymentColumns = {
 
 export type PaymentRow = BillPayment & { collectorId: string };
 
-export const paymentsOfBill = async (tx: Tx, billId: string): Promise<PaymentRow[]> =>
-  tx
+const billsPayments = reusable((db) =>
+  db
     .select(paymentColumns)
     .from(payments)
-    .where(eq(payments.billId, billId))
-    .orderBy(payments.at, payments.id);
+    .where(eq(payments.billId, sql.placeholder('billId')))
+    .orderBy(payments.at, payments.id),
+);
+
+export const paymentsOfBill = (tx: Tx, billId: string): Promise<PaymentRow[]> =>
+  billsPayments(tx, { billId });

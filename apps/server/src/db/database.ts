@@ -1,6 +1,6 @@
 import { DrizzleQueryError, sql } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
-import { drizzle, type PgRemoteDatabase } from 'drizzle-orm/pg-proxy';
+import { drizzle, type PgRemoteDatabase, type RemoteCallback } from 'drizzle-orm/pg-proxy';
 import { NIL, validate } from 'uuid';
 import { sqlState, type Connection, type Driver } from './driver';
 
@@ -17,11 +17,36 @@ export interface Database {
   close(): Promise<void>;
 }
 
+type Values = Record<string, unknown>;
+
 const DEADLOCK = '40P01';
 const DEADLOCK_RETRIES = 3;
 
 // Shared, because it caches each column's SQL name.
 const dialect = new PgDialect({ casing: 'snake_case' });
+
+const txOver = (send: RemoteCallback): Tx => drizzle(send, {}, () => dialect);
+const senders = new WeakMap<Tx, RemoteCallback>();
+
+/**
+ * A statement whose SQL is built once, with `sql.placeholder` for its values. Building costs more
+ * than running a small query, so this is for those on the path of every request or bill.
+ */
+export function reusable<Rows>(
+  build: (db: Tx) => { prepare(name: string): { execute(values: Values): Promise<Rows> } },
+): (tx: Tx, values: Values) => Promise<Rows> {
+  // Set only while `execute` is on the stack, so a query can never reach another's transaction.
+  let send: RemoteCallback | undefined;
+  const statement = build(
+    txOver((...query) => send?.(...query) ?? Promise.reject(new Error('No transaction'))),
+  ).prepare('');
+  return (tx, values) => {
+    send = senders.get(tx);
+    const rows = statement.execute(values);
+    send = undefined;
+    return rows;
+  };
+}
 
 /** Runs `work` between `begin` and a commit or a rollback. */
 export async function transact<T>(
@@ -30,19 +55,17 @@ export async function transact<T>(
   work: (tx: Tx) => Promise<T>,
 ): Promise<T> {
   let open = true;
-  const tx = drizzle(
-    async (text, params, method) => {
-      // A straggler from a failed Promise.all must not run in the next caller's transaction.
-      if (!open) throw new Error('The transaction has ended');
-      return { rows: await connection.query(text, params, method === 'all' ? 'array' : 'object') };
-    },
-    {},
-    () => dialect,
-  );
+  const send: RemoteCallback = async (text, params, method) => {
+    // A straggler from a failed Promise.all must not run in the next caller's transaction.
+    if (!open) throw new Error('The transaction has ended');
+    return { rows: await connection.query(text, params, method === 'all' ? 'array' : 'object') };
+  };
+  const tx = txOver(send);
+  senders.set(tx, send);
   let value: T;
   try {
-    await connection.exec(begin);
-    value = await work(tx);
+    // If `begin` fails, so does every query behind it, so the first need not wait for it.
+    [, value] = await Promise.all([connection.exec(begin), work(tx)]);
   } catch (error) {
     open = false;
     await connection.exec('rollback');

@@ -1,3 +1,4 @@
+/** Statements run in the order in which they were sent, whether or not each is awaited. */
 export interface Connection {
   /** Runs statements that take no parameters, in one round trip. */
   exec(script: string): Promise<unknown>;

@@ -43,12 +43,19 @@ export function connectPostgres(connectionString: string): Driver {
       const client = await pool.connect().catch((cause: Error) => {
         throw new DatabaseUnavailable(`Cannot connect to PostgreSQL: ${cause.message}`, { cause });
       });
+      const { stream } = client.connection;
+      // Queries started together leave in one write, and so wake the server once.
+      const batched = (): pg.PoolClient => {
+        stream.cork();
+        process.nextTick(() => stream.uncork());
+        return client;
+      };
       let broken = false;
       try {
         return await work({
-          exec: (script) => client.query(script).catch(unavailableOr),
+          exec: (script) => batched().query(script).catch(unavailableOr),
           query: (text, values, rowMode) =>
-            client
+            batched()
               .query({ name: nameOf(text), text, values, ...(rowMode === 'array' && { rowMode }) })
               .then(({ rows }) => rows, unavailableOr),
         });

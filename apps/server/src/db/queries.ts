@@ -1,8 +1,8 @@
 import { apiError } from '@pathlab/contract';
 import type { Paise } from '@pathlab/domain';
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { z } from 'zod';
-import type { Tx } from './database';
+import { reusable, type Tx } from './database';
 import { counters } from './schema';
 
 /** The row of a query that always gives one. */
@@ -27,17 +27,27 @@ export const isAnyOf = (column: SQLWrapper, values: readonly string[]): SQL =>
 export const recordsOf = (rows: object[]): SQL =>
   sql`jsonb_to_recordset(${JSON.stringify(rows)}::text::jsonb)`;
 
-/** Takes the next `count` numbers of a series, and gives the first. */
-export async function takeNumbers(tx: Tx, series: string, count = 1): Promise<number> {
-  const rows = await tx
+/** A row of placeholders, each named after its column, for a `reusable` insert. */
+export const placeholders = <Name extends string>(...names: Name[]): Record<Name, Placeholder> =>
+  Object.fromEntries(names.map((name) => [name, sql.placeholder(name)])) as Record<
+    string,
+    Placeholder
+  >;
+
+const raiseCounter = reusable((db) =>
+  db
     .insert(counters)
-    .values({ series, value: count })
+    .values(placeholders('series', 'value'))
     .onConflictDoUpdate({
       target: [counters.labId, counters.series],
-      set: { value: sql`${counters.value} + ${count}` },
+      set: { value: sql`${counters.value} + excluded.value` },
     })
-    .returning({ last: counters.value });
-  return only(rows).last - count + 1;
+    .returning({ last: counters.value }),
+);
+
+/** Takes the next `count` numbers of a series, and gives the first. */
+export async function takeNumbers(tx: Tx, series: string, count = 1): Promise<number> {
+  return only(await raiseCounter(tx, { series, value: count })).last - count + 1;
 }
 
 /** Makes a page from a query for `limit + 1` rows. The cursor holds the last row's sort key. */

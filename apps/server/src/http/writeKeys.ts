@@ -1,6 +1,7 @@
 import { apiError, endpoints, type EndpointName } from '@pathlab/contract';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
-import { found } from '../db/queries';
+import { and, eq, sql } from 'drizzle-orm';
+import { reusable } from '../db/database';
+import { found, placeholders } from '../db/queries';
 import { writes } from '../db/schema';
 import type { Context } from './context';
 
@@ -10,11 +11,23 @@ export interface KeyedWrite {
   fingerprint: string;
 }
 
-const callersKey = (ctx: Context, key: string): SQL | undefined =>
-  and(eq(writes.userId, ctx.caller.user.id), eq(writes.key, key));
+const writeByKey = reusable((db) =>
+  db
+    .select()
+    .from(writes)
+    .where(
+      and(eq(writes.userId, sql.placeholder('userId')), eq(writes.key, sql.placeholder('key'))),
+    ),
+);
+
+const insertWrite = reusable((db) =>
+  db
+    .insert(writes)
+    .values(placeholders('userId', 'key', 'endpoint', 'fingerprint', 'branchIds', 'reply')),
+);
 
 const selectWrite = (ctx: Context, key: string): Promise<(typeof writes.$inferSelect)[]> =>
-  ctx.tx.select().from(writes).where(callersKey(ctx, key));
+  writeByKey(ctx.tx, { userId: ctx.caller.user.id, key });
 
 function replyIfStillAllowed(ctx: Context, write: typeof writes.$inferSelect): string {
   ctx.requireAccess(endpoints[write.endpoint as EndpointName].access);
@@ -35,9 +48,12 @@ export async function claimKey(ctx: Context, write: KeyedWrite): Promise<string 
 }
 
 export async function keepReply(ctx: Context, write: KeyedWrite, reply: string): Promise<void> {
-  await ctx.tx
-    .insert(writes)
-    .values({ ...write, userId: ctx.caller.user.id, branchIds: [...ctx.usedBranchIds], reply });
+  await insertWrite(ctx.tx, {
+    ...write,
+    userId: ctx.caller.user.id,
+    branchIds: [...ctx.usedBranchIds],
+    reply,
+  });
 }
 
 export async function findReply(ctx: Context, key: string): Promise<unknown> {

@@ -15,7 +15,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { v7 } from 'uuid';
 
-export const CURRENT_LAB = sql`current_setting('pathlab.lab')::uuid`;
+const CURRENT_LAB = sql`current_setting('pathlab.lab')::uuid`;
 
 /** Time-ordered, so that new rows sit together in an index. */
 export const newId = (): string => v7();
