@@ -59,6 +59,11 @@ DECLARE
   grams integer[] := public.search_grams(lab, fragments);
   patterns text[] := public.search_patterns(fragments);
 BEGIN
+  -- Overlapping runs narrow the search little, and each costs a pass over its index entries.
+  grams := ARRAY(
+    SELECT gram FROM unnest(grams) WITH ORDINALITY AS run (gram, place)
+    WHERE place % 3 = 1 OR place = cardinality(grams)
+  );
   RETURN ARRAY(
     SELECT id FROM public.patients
     WHERE public.search_grams(lab_id, ARRAY[search_text]) @> grams
