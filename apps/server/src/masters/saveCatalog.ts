@@ -4,6 +4,8 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Tx } from '../db/database';
 import { isAnyOf, recordsOf } from '../db/queries';
 import { itemTests } from '../db/schema';
+import type { Context } from '../http/context';
+import { reassessTests } from '../results/billSamples';
 import { saveTestDefinitions } from '../results/testDefinitions';
 import { byId, type Catalog, type Item, type PriceList } from './catalog';
 
@@ -20,7 +22,8 @@ function changed<Row extends { id: string }>(
   });
 }
 
-async function saveItems(tx: Tx, before: Item[], after: Item[]): Promise<void> {
+async function saveItems(ctx: Context, before: Item[], after: Item[]): Promise<void> {
+  const { tx } = ctx;
   const listing = ({ testIds: _tests, definition: _definition, ...row }: Item): object => row;
   await tx.execute(sql`
     insert into catalog_items (id, code, name, kind, walkin_price, active)
@@ -43,6 +46,8 @@ async function saveItems(tx: Tx, before: Item[], after: Item[]): Promise<void> {
     tx,
     new Map(redefined.flatMap(({ id, definition }) => (definition ? [[id, definition]] : []))),
   );
+  const judgedAnew = changed(before, after, ({ definition }) => definition?.parameters);
+  await reassessTests(ctx, [...byId(judgedAnew).keys()]);
 }
 
 async function replacePrices(
@@ -59,8 +64,9 @@ async function replacePrices(
     select * from ${recordsOf(entries)} as given (id uuid, item uuid, price bigint)`);
 }
 
-export async function saveCatalog(tx: Tx, before: Catalog, after: Catalog): Promise<void> {
-  await saveItems(tx, [...before.items.values()], [...after.items.values()]);
+export async function saveCatalog(ctx: Context, before: Catalog, after: Catalog): Promise<void> {
+  const { tx } = ctx;
+  await saveItems(ctx, [...before.items.values()], [...after.items.values()]);
 
   const lists = changed(before.rateLists.values(), after.rateLists.values());
   await tx.execute(sql`

@@ -59,7 +59,7 @@ async function importSheet<Row>(
   ].filter((question) => question !== false);
   if (!upload.dryRun) {
     ctx.ask(...questions);
-    await saveCatalog(ctx.tx, before, after);
+    await saveCatalog(ctx, before, after);
   }
   return {
     rows: lines.length,
