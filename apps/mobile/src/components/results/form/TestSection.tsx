@@ -144,7 +144,7 @@ function Comment({ test }: OfTest): ReactElement | null {
 const styles = StyleSheet.create({
   heading: { paddingBottom: space.md },
   fill: { flex: 1, gap: 2 },
-  above: { marginBottom: space.md },
+  above: { width: '100%', marginBottom: space.md },
   below: { width: '100%', marginTop: space.sm, marginBottom: space.md },
   inline: { paddingHorizontal: 0 },
 });
