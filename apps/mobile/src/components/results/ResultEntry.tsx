@@ -1,7 +1,7 @@
 import type { Sample, SampleParameter, SampleTest } from '@pathlab/contract';
 import { describePatient, labDay } from '@pathlab/domain';
 
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { EmptyState, Screen, showToast } from '@/components';
 import { DraftNotice, ReadNotice } from '@/components/data';
@@ -19,6 +19,9 @@ import { VerifySheet } from './sheets/VerifySheet';
 import { useHeldSample } from './useHeldSample';
 import { joinParts } from './wording';
 
+/** About a screenful. These are drawn at once, and the rest of a long form just after. */
+const FIRST_ROWS = 8;
+
 interface Props {
   read: Read<Sample>;
   latest: Sample;
@@ -31,6 +34,7 @@ export function ResultEntry({ read, latest, fresh }: Props): ReactElement {
   const [parameter, setParameter] = useState<SampleParameter | null>(null);
   const [test, setTest] = useState<SampleTest | null>(null);
   const [worked, setWorked] = useState(false);
+  const rowsDrawn = useDeferredValue(Infinity, FIRST_ROWS);
 
   const done = (message: string): void => {
     setWorked(true);
@@ -119,9 +123,21 @@ export function ResultEntry({ read, latest, fresh }: Props): ReactElement {
       >
         <ReadNotice read={read} />
         <DraftNotice form={form} />
-        {sample.tests.map((it) => (
-          <TestSection key={it.id} test={it} onNotPerformed={setTest} onOptions={setParameter} />
-        ))}
+        {sample.tests.map((it, index) => {
+          const rowLimit =
+            rowsDrawn - sample.tests.slice(0, index).flatMap(({ parameters }) => parameters).length;
+          return (
+            rowLimit > 0 && (
+              <TestSection
+                key={it.id}
+                test={it}
+                rowLimit={rowLimit}
+                onNotPerformed={setTest}
+                onOptions={setParameter}
+              />
+            )
+          );
+        })}
         {sample.tests.length === 0 && (
           <EmptyState
             icon="flask-outline"

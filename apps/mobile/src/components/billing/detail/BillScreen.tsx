@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, OptionRow, Row, Screen, SectionLabel, type ScreenHandle } from '@/components';
 import { ReadNotice } from '@/components/data';
@@ -21,6 +21,8 @@ function BillDetail({ read, bill }: LoadedBill): ReactElement {
   const actions = actionsOn(bill, useSession().user.roles);
   const [sheet, setSheet] = useState<string | null>(null);
   const screen = useRef<ScreenHandle>(null);
+  // What is below the first screenful is drawn just after it.
+  const whole = useDeferredValue(true, false);
   // Once a bill is settled, the clerk's next move is the next patient.
   const main: ActionName = bill.due > 0 ? 'pay' : 'newBill';
 
@@ -83,13 +85,17 @@ function BillDetail({ read, bill }: LoadedBill): ReactElement {
       <ChargeCard lines={bill.items} charge={bill} rule={bill.discountRule}>
         <BalanceLines balance={bill} />
       </ChargeCard>
-      {!bill.cancelledAt && <BillSamples samples={bill.samples} />}
-      <BillHistory bill={bill} onCorrect={setSheet} />
-      <View>
-        {row('pay')}
-        {row('correctPatient')}
-        {row('cancel')}
-      </View>
+      {whole && (
+        <>
+          {!bill.cancelledAt && <BillSamples samples={bill.samples} />}
+          <BillHistory bill={bill} onCorrect={setSheet} />
+          <View>
+            {row('pay')}
+            {row('correctPatient')}
+            {row('cancel')}
+          </View>
+        </>
+      )}
     </Screen>
   );
 }

@@ -12,6 +12,8 @@ import { ParameterRow } from './ParameterRow';
 
 interface Props {
   test: SampleTest;
+  /** Draws no more than this many rows. */
+  rowLimit: number;
   onNotPerformed: (test: SampleTest) => void;
   onOptions: (parameter: SampleParameter) => void;
 }
@@ -21,7 +23,12 @@ const plainFlow: object | false = Platform.OS === 'web' && { display: 'block' };
 
 type OfTest = Pick<Props, 'test'>;
 
-export const TestSection = memo(function TestSection({ test, onNotPerformed, onOptions }: Props) {
+export const TestSection = memo(function TestSection({
+  test,
+  rowLimit,
+  onNotPerformed,
+  onOptions,
+}: Props) {
   const lastOfDifferential = test.parameters.filter(({ differential }) => differential).at(-1);
   const unfinished = test.parameters.some(({ result, optional }) => !result && !optional);
   return (
@@ -38,7 +45,7 @@ export const TestSection = memo(function TestSection({ test, onNotPerformed, onO
         {!!test.amendedAt && <Badge label="Amended" tone="purple" />}
       </Row>
       {test.fillNormal && unfinished && <FillNormal test={test} />}
-      {test.parameters.map((parameter) => (
+      {test.parameters.slice(0, rowLimit).map((parameter) => (
         <Fragment key={parameter.id}>
           <ParameterRow parameter={parameter} onOptions={onOptions} />
           {parameter === lastOfDifferential && <DifferentialNotice test={test} />}
