@@ -26,7 +26,7 @@ export function CameraPanel(props: Props): ReactElement | null {
           icon="camera-outline"
           tone="amber"
           title="The camera did not start"
-          message="Another app may be using it. Try again, or type the sample ID below."
+          message="Another app may be using it. Try again, or type its number below."
           action={{ label: 'Try again', onPress: ask }}
         />
       ) : (

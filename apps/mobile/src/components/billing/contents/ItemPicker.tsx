@@ -25,12 +25,14 @@ interface Props {
   catalog: ApiReply<'getCatalog'>;
   search: string;
   chosen: readonly BillLine[];
+  /** Opens on the chosen items, as when one of them has to go. */
+  reviewing?: boolean;
   onToggle: (line: BillLine) => void;
 }
 
 /** The catalogue as things to tick: the often-billed first, then everything. */
-export function ItemPicker({ catalog, search, chosen, onToggle }: Props): ReactElement {
-  const [shelf, setShelf] = useState<Shelf>('all');
+export function ItemPicker({ catalog, search, chosen, reviewing, onToggle }: Props): ReactElement {
+  const [shelf, setShelf] = useState<Shelf>(reviewing ? 'chosen' : 'all');
   const searching = search.trim() !== '';
   const isChosen = ({ id }: PricedItem): boolean => hasItem(chosen, id);
 
@@ -51,7 +53,7 @@ export function ItemPicker({ catalog, search, chosen, onToggle }: Props): ReactE
 
   return (
     <>
-      {!searching && often.length > 0 && (
+      {!searching && !reviewing && often.length > 0 && (
         <View role="group" aria-label="Often billed" style={styles.often}>
           <SectionLabel>Often billed</SectionLabel>
           <ItemTiles

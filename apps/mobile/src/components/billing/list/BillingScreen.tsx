@@ -2,7 +2,7 @@ import { LIMITS } from '@pathlab/contract';
 import { BILL_STATUS_LABELS, BILL_STATUSES, type BillStatus } from '@pathlab/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   Button,
   Chip,
@@ -15,7 +15,7 @@ import {
 import { useChosenPeriod } from '@/components/data';
 import { useSettled } from '@/lib/useSettled';
 import { useBranchLabel, useCan, useList, useSession, useToday } from '@/services';
-import { corner, GUTTER, space } from '@/theme';
+import { CONTENT_WIDTH, corner, GUTTER, space } from '@/theme';
 import { BillList } from './BillList';
 
 const NEW_BILL_HEIGHT = 56;
@@ -47,6 +47,8 @@ export function BillingScreen(): ReactElement {
     setStatus(undefined);
     setDated(false);
   };
+
+  const besideColumn = Math.max(0, useWindowDimensions().width - CONTENT_WIDTH) / 2;
 
   return (
     <View style={styles.page}>
@@ -111,7 +113,7 @@ export function BillingScreen(): ReactElement {
           icon="add"
           label="New bill"
           onPress={() => router.push('/bills/new')}
-          style={styles.newBill}
+          style={[styles.newBill, { right: GUTTER + besideColumn }]}
         />
       )}
     </View>
@@ -123,7 +125,6 @@ const styles = StyleSheet.create({
   clearance: { height: NEW_BILL_HEIGHT },
   newBill: {
     position: 'absolute',
-    right: GUTTER,
     bottom: GUTTER,
     minHeight: NEW_BILL_HEIGHT,
     paddingHorizontal: space.xl,

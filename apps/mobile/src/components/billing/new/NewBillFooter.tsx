@@ -20,7 +20,11 @@ export function NewBillFooter({ flow }: { flow: NewBillFlow }): ReactElement {
   const names = quote.basket.lines.map(({ name }) => name).reverse();
   return (
     <>
-      {following ? <FieldError message={errors?.itemIds} /> : <SaveNotice form={form} />}
+      {following ? (
+        <FieldError message={errors?.clientId ?? errors?.itemIds} />
+      ) : (
+        <SaveNotice form={form} />
+      )}
       <RunningTotal total={priced ? formatRupees(quote.charge.net) : '…'}>
         {!following && lines ? (
           <BalanceAfter due={toPay} paying={shownTotal(lines, toPay)} />

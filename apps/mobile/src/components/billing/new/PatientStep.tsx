@@ -65,6 +65,7 @@ export function AddPatient(props: Props & { patient: TypedPatient }): ReactEleme
   const relatives = usePatientsOnPhone(patient);
   return (
     <>
+      <FieldError message={errors?.patient} />
       <PatientFields
         value={patient}
         errors={errors}

@@ -56,6 +56,7 @@ export function StepBody({ flow, search }: { flow: NewBillFlow; search: string }
               catalog={data}
               search={search}
               chosen={bill.chosen}
+              reviewing={!!errors?.itemIds && bill.chosen.length > 0}
               onToggle={(line) => form.set(({ chosen }) => ({ chosen: toggled(chosen, line) }))}
             />
           )}

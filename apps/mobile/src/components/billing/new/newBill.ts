@@ -77,6 +77,23 @@ export function stepRefusals(bill: NewBill, { discounted }: Quote, today: Day): 
   return bill.step === 'Discount' && !discounted.ok ? [discounted.refusal] : [];
 }
 
+/** The request's fields that an earlier step fills in, and the control there that shows a refusal. */
+const EARLIER_FIELDS: Record<string, { step: Step; field: string }> = {
+  patient: { step: 'Patient', field: 'patient' },
+  patientId: { step: 'Patient', field: 'patient' },
+  clientId: { step: 'Rates', field: 'clientId' },
+  referrer: { step: 'Rates', field: 'referrer' },
+  itemIds: { step: 'Tests', field: 'itemIds' },
+  discount: { step: 'Discount', field: 'discount' },
+};
+
+/** Where a refused save can be put right, if that is before Payment. */
+export function earlierStepOf(errors: Record<string, string> = {}): [Step, Refusal] | undefined {
+  const [path = '', message = ''] = Object.entries(errors)[0] ?? [];
+  const place = EARLIER_FIELDS[path.replace(/\..*/, '')];
+  return place && [place.step, { code: 'earlier_step', message, field: place.field }];
+}
+
 type Body = Omit<ApiRequest<'createBill'>['body'], 'branchId'>;
 
 /** The request, or the refusal that the server would give it. */

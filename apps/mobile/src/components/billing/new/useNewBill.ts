@@ -9,6 +9,7 @@ import { savedMessage } from '@/components/payments/modes';
 import { withoutCardNumbers } from '@/components/payments/typedPayments';
 import {
   useForm,
+  useFormStatus,
   useFormValue,
   useOnline,
   useRead,
@@ -20,6 +21,7 @@ import {
 import { quoteOf, repriced, type Quote } from '../contents/quote';
 import {
   BLANK_BILL,
+  earlierStepOf,
   readNewBill,
   settlementOf,
   stepRefusals,
@@ -73,6 +75,15 @@ export function useNewBill(): NewBillFlow {
     if (priced || !items) return;
     form.set(({ chosen }) => ({ chosen: repriced(chosen, items), pricedFor: clientId }));
   }, [form, priced, items, clientId]);
+
+  const { errors } = useFormStatus(form);
+  useEffect(() => {
+    const earlier = bill.step === 'Payment' && earlierStepOf(errors);
+    if (!earlier) return;
+    const [step, refusal] = earlier;
+    form.set({ step });
+    form.refuse([refusal]);
+  }, [form, bill.step, errors]);
 
   const payerId = clientId ?? bill.known?.id ?? '';
   const advance = useRead('getAdvance', { query: { branchId, payerId } }, { enabled: !!payerId });

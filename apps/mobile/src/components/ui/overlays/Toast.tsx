@@ -2,10 +2,9 @@ import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
-import { corner, space, themedStyles } from '@/theme';
+import { CONTENT_WIDTH, corner, space, themedStyles, TOUCH_TARGET } from '@/theme';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
-import { BAR_HEIGHT } from '../screens/titleTravel';
 
 const SHOWN_MS = 3000;
 
@@ -21,7 +20,7 @@ export function clearToast(): void {
   useToast.setState({ toast: null });
 }
 
-/** Sits under the header's bar, clear of Back, the keyboard and a screen's main button. */
+/** Lies over the title, clear of search, the keyboard and the main button. Taps pass through it. */
 export function Toast(): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -35,7 +34,7 @@ export function Toast(): ReactElement | null {
 
   if (!toast) return null;
   return (
-    <View role="status" style={[styles.lane, { top: insets.top + BAR_HEIGHT + space.xs }]}>
+    <View role="status" style={[styles.lane, { top: insets.top + space.xs }]}>
       <View style={styles.toast}>
         <Icon name="checkmark-circle" color="page" />
         <Text weight="medium" color="page" style={styles.message}>
@@ -59,9 +58,10 @@ const useStyles = themedStyles((palette) => ({
     alignItems: 'center',
     gap: space.sm,
     width: '100%',
-    maxWidth: 480,
+    maxWidth: CONTENT_WIDTH,
+    minHeight: TOUCH_TARGET,
     paddingHorizontal: space.lg,
-    paddingVertical: 14,
+    paddingVertical: space.md,
     backgroundColor: palette.text,
     borderRadius: corner.card,
   },

@@ -99,7 +99,9 @@ export function LargeHeader(props: LargeProps): ReactElement {
         </Animated.View>
         {!!subtitle && (
           <Animated.View style={fadeOut}>
-            <Text color="secondary">{subtitle}</Text>
+            <Text color="secondary" maxFontSizeMultiplier={1.5}>
+              {subtitle}
+            </Text>
           </Animated.View>
         )}
       </View>
