@@ -1,9 +1,18 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, StyleSheet } from 'react-native';
 import { palettes, type Palette } from './palette';
+
+function watchScheme(onChange: () => void): () => void {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
+}
+
+const isDark = (): boolean => Appearance.getColorScheme() === 'dark';
 
 /** Follows the system's light or dark setting. */
 export function useScheme(): keyof typeof palettes {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+  // The web's useColorScheme misses a change that comes while a screen is mounting.
+  return useSyncExternalStore(watchScheme, isDark) ? 'dark' : 'light';
 }
 
 export function usePalette(): Palette {

@@ -75,3 +75,13 @@ test('a pre-printed label is linked after a yes, with its leading zeros', async 
   const found = await tube.staff.api.lookUpSample({ query: { barcode: '000451' } });
   expect(found.id).toBe(tube.id);
 });
+
+test('the front desk links a label from the bill', async () => {
+  const tube = await billTube(['TSH']);
+  const { billId } = await tube.staff.api.getSample({ params: { id: tube.id } });
+  await renderApp('frontdesk', `/bills/${billId}`);
+  await press('Link a pre-printed label');
+  await holdUp('000452');
+  await press('Link label');
+  await screen.findByText('Label 000452');
+});

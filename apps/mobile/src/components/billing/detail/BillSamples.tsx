@@ -1,12 +1,15 @@
 import type { Bill } from '@pathlab/contract';
 import { describeTube } from '@pathlab/domain';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, ListRow, SectionLabel, Text } from '@/components';
+import { Button, Card, ListRow, SectionLabel, Text } from '@/components';
+import { useCan } from '@/services';
 import { typeface } from '@/theme';
 
 /** Each tube's number, large enough to copy onto its label by hand. */
 export function BillSamples({ samples }: Pick<Bill, 'samples'>): ReactElement | null {
+  const mayLink = useCan('editBills');
   if (samples.length === 0) return null;
   return (
     <>
@@ -22,6 +25,15 @@ export function BillSamples({ samples }: Pick<Bill, 'samples'>): ReactElement | 
             <Text testID="barcode" selectable variant="figure" style={styles.barcode}>
               {sample.barcode}
             </Text>
+            {mayLink && (
+              <Button
+                variant="quiet"
+                icon="barcode-outline"
+                label={sample.label === null ? 'Link a pre-printed label' : `Label ${sample.label}`}
+                onPress={() => router.push({ pathname: '/scan', params: { link: sample.id } })}
+                style={styles.link}
+              />
+            )}
           </ListRow>
         ))}
       </Card>
@@ -29,4 +41,7 @@ export function BillSamples({ samples }: Pick<Bill, 'samples'>): ReactElement | 
   );
 }
 
-const styles = StyleSheet.create({ barcode: { fontFamily: typeface.mono, letterSpacing: 2 } });
+const styles = StyleSheet.create({
+  barcode: { fontFamily: typeface.mono, letterSpacing: 2 },
+  link: { alignSelf: 'flex-start' },
+});

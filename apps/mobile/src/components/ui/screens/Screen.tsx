@@ -1,6 +1,6 @@
 import { useScrollToTop } from 'expo-router';
 import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -47,6 +47,8 @@ export function Screen({ scroll = true, ref, children, ...frame }: Props): React
       renderBody={({ onScroll, refreshControl, paddingTop, paddingBottom, footerHeight }) => (
         <KeyboardAwareScrollView
           ref={scroller}
+          // Lets a keyboard scroll a page that has no control on it.
+          tabIndex={Platform.OS === 'web' ? 0 : undefined}
           onScroll={onScroll}
           scrollEventThrottle={16}
           refreshControl={refreshControl}
