@@ -1,18 +1,17 @@
-import { useSyncExternalStore } from 'react';
 import { Appearance, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 import { palettes, type Palette } from './palette';
 
-function watchScheme(onChange: () => void): () => void {
-  const subscription = Appearance.addChangeListener(onChange);
-  return () => subscription.remove();
-}
-
-const isDark = (): boolean => Appearance.getColorScheme() === 'dark';
+// Read once and shared. In a browser, reading the scheme while it changes swallows the change
+// event, so components that each read it could end up half light and half dark.
+const useSystem = create(() => ({ dark: Appearance.getColorScheme() === 'dark' }));
+Appearance.addChangeListener(({ colorScheme }) =>
+  useSystem.setState({ dark: colorScheme === 'dark' }),
+);
 
 /** Follows the system's light or dark setting. */
 export function useScheme(): keyof typeof palettes {
-  // The web's useColorScheme misses a change that comes while a screen is mounting.
-  return useSyncExternalStore(watchScheme, isDark) ? 'dark' : 'light';
+  return useSystem(({ dark }) => (dark ? 'dark' : 'light'));
 }
 
 export function usePalette(): Palette {

@@ -1,12 +1,15 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { use, useState, type ReactElement, type ReactNode } from 'react';
-import { RefreshControl, StyleSheet, View, type RefreshControlProps } from 'react-native';
+import { Platform, RefreshControl, StyleSheet, View, type RefreshControlProps } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, space, themedStyles, usePalette } from '@/theme';
 import { CompactHeader, LargeHeader } from './Header';
 import type { HeaderProps } from './HeaderBar';
+
+/** Lets a keyboard scroll a page that has no control on it. */
+export const SCROLLER_TAB_INDEX = Platform.OS === 'web' ? 0 : undefined;
 
 export interface FrameProps extends Partial<HeaderProps> {
   /** Keeps the title small and in the bar. */

@@ -6,7 +6,7 @@ import Animated from 'react-native-reanimated';
 import { column, space } from '@/theme';
 import { SectionLabel } from '../content/Card';
 import { LoadingState } from '../content/States';
-import { Frame, type FrameProps } from './Frame';
+import { Frame, SCROLLER_TAB_INDEX, type FrameProps } from './Frame';
 
 // Reanimated's wrapper takes the same props, but loses the item type.
 const AnimatedList = Animated.createAnimatedComponent(FlashList) as unknown as typeof FlashList;
@@ -73,6 +73,7 @@ export function ListScreen<T>({
           renderItem={renderRow}
           onEndReached={onEndReached}
           onEndReachedThreshold={1}
+          tabIndex={SCROLLER_TAB_INDEX}
           onScroll={onScroll}
           scrollEventThrottle={16}
           refreshControl={refreshControl}

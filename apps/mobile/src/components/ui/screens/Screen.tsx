@@ -1,12 +1,12 @@
 import { useScrollToTop } from 'expo-router';
 import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { column, space } from '@/theme';
-import { Frame, type FrameProps } from './Frame';
+import { Frame, SCROLLER_TAB_INDEX, type FrameProps } from './Frame';
 
 /** Room kept under the focused field for its error or hint. */
 const FIELD_CLEARANCE = 48;
@@ -47,8 +47,7 @@ export function Screen({ scroll = true, ref, children, ...frame }: Props): React
       renderBody={({ onScroll, refreshControl, paddingTop, paddingBottom, footerHeight }) => (
         <KeyboardAwareScrollView
           ref={scroller}
-          // Lets a keyboard scroll a page that has no control on it.
-          tabIndex={Platform.OS === 'web' ? 0 : undefined}
+          tabIndex={SCROLLER_TAB_INDEX}
           onScroll={onScroll}
           scrollEventThrottle={16}
           refreshControl={refreshControl}

@@ -1,0 +1,75 @@
+import type { Page } from '@playwright/test';
+import type { LabApi } from '@pathlab/contract';
+import type { Role } from '@pathlab/domain';
+import { expect } from './index';
+
+/** Route files, by their path under app/, and who visits each. A query may follow the path. */
+export const VISITS: Record<Role, string[]> = {
+  owner: [
+    '(tabs)/index',
+    '(tabs)/more',
+    'period/patients',
+    'period/tests',
+    'pending-reports',
+    'collections',
+    'bills/index',
+    'mis',
+    'settlement',
+  ],
+  frontdesk: [
+    '(tabs)/billing',
+    'bills/new',
+    'bills/[id]/index',
+    'bills/[id]/edit',
+    'receipt/[billId]',
+    'scan?link=[sampleId]',
+  ],
+  technician: [
+    '(tabs)/index',
+    '(tabs)/results',
+    'samples/[id]',
+    'scan',
+    'settings/index',
+    'settings/password',
+    'privacy',
+    '+not-found',
+  ],
+  pathologist: ['(tabs)/results', '(tabs)/reports', 'report/[billId]'],
+  accounts: [
+    'bills/[id]/index',
+    'books',
+    'mother-labs',
+    'suppliers/index',
+    'suppliers/new',
+    'suppliers/[id]/index',
+    'suppliers/[id]/edit',
+    'suppliers/[id]/ledger',
+    'suppliers/[id]/prices',
+    'suppliers/[id]/purchase',
+    'suppliers/[id]/payment',
+  ],
+};
+
+/** Gives a function from a route file to its address, showing one of DEMO's records. */
+export async function demoAddresses(api: LabApi, branchId: string) {
+  const [bills, reports, samples, suppliers] = await Promise.all([
+    api.listBills({ query: { branchId, status: 'due' } }),
+    api.listReports({ query: { branchId, stage: 'verified' } }),
+    api.getWorklist({ query: { branchId, queue: 'enter' } }),
+    api.listSuppliers({ query: { kind: 'motherLab' } }),
+  ]);
+  const sampleId = samples.items[0]!.id;
+  return (route: string) =>
+    `/app/${route}`
+      .replace('(tabs)/', '')
+      .replace('/index', '')
+      .replace('bills/[id]', `bills/${bills.items[0]!.id}`)
+      .replace('suppliers/[id]', `suppliers/${suppliers.items[0]!.id}`)
+      .replace('[billId]', reports.items[0]!.billId)
+      .replace(/\[id\]|\[sampleId\]/, sampleId);
+}
+
+export async function expectLoaded(page: Page) {
+  await expect(page.getByRole('heading').first()).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: /^Loading/ })).toHaveCount(0);
+}
