@@ -1,4 +1,4 @@
-import { MAX_AMOUNT, PAYMENT_MODES, type Paise } from '@pathlab/domain';
+import { MAX_AMOUNT, PAYMENT_MODES, tidyLine, type Paise } from '@pathlab/domain';
 import { z } from 'zod';
 
 // Zod would otherwise compile parsers with eval, which the web build's content policy forbids.
@@ -61,8 +61,7 @@ export const freeText = (max: number): z.ZodString =>
     .refine((text) => !UNPRINTABLE.test(text), 'Remove the unprintable characters.');
 
 /** One line of text, with its spacing tidied. */
-export const line = (max: number): z.ZodString =>
-  freeText(max).overwrite((text) => text.replace(/\s+/g, ' ').trim().normalize());
+export const line = (max: number): z.ZodString => freeText(max).overwrite(tidyLine);
 
 export const requiredLine = (max: number, whenBlank: string): z.ZodString =>
   line(max).min(1, whenBlank);

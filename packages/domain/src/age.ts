@@ -13,13 +13,22 @@ export interface Age {
   unit: AgeUnit;
 }
 
-export const birthDateFromAge = ({ count, unit }: Age, today: Day): Day =>
-  shiftDay(today, -count, unit);
+/** Until this age a child's age is told in months. */
+const INFANT_YEARS = 2;
+
+/** How long before its bill a sample may have been collected. */
+export const MAX_DAYS_BEFORE_BILL = 30;
+
+/** Someone who says "18" was also 18 when their sample was collected, so the birthday goes before that. */
+export function birthDateFromAge({ count, unit }: Age, today: Day): Day {
+  const inYears = unit === 'year' && count >= INFANT_YEARS;
+  return shiftDay(inYears ? shiftDay(today, -MAX_DAYS_BEFORE_BILL) : today, -count, unit);
+}
 
 /** Days under a month, months under two years, then years. */
 export function ageOn(birthDate: Day, day: Day): Age {
   const months = unitsBetween(birthDate, day, 'month');
-  if (months >= 24) return { count: Math.floor(months / 12), unit: 'year' };
+  if (months >= INFANT_YEARS * 12) return { count: Math.floor(months / 12), unit: 'year' };
   if (months >= 1) return { count: months, unit: 'month' };
   return { count: Math.max(0, unitsBetween(birthDate, day, 'day')), unit: 'day' };
 }

@@ -1,6 +1,7 @@
 export * from './age';
 export * from './basket';
 export * from './billTotals';
+export * from './billWords';
 export * from './books';
 export * from './catalog';
 export * from './labDay';
@@ -11,8 +12,8 @@ export * from './patient';
 export * from './paymentLines';
 export * from './payments';
 export * from './permissions';
+export * from './reportSharing';
 export * from './reportStage';
 export * from './results';
 export * from './suppliers';
-export * from './reportSharing';
-export * from './billWords';
+export { matchKey, tidyLine } from './typedText';

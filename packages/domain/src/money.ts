@@ -1,4 +1,5 @@
 import { accept, refuse, type Outcome } from './outcome';
+import { tidyLine } from './typedText';
 
 declare const paiseBrand: unique symbol;
 /** Whole paise. Arithmetic gives a bare number, which `paise()` checks on its way back. */
@@ -23,8 +24,7 @@ const RUPEES = new RegExp(`^(${GROUPED_DIGITS})?(?:\\.(\\d*))?$`);
 
 /** Reads rupees as people write them ("₹ 1,250.50", "Rs. 300/-"), never through a float. */
 export function parseRupees(typed: string): Outcome<Paise> {
-  const text = typed
-    .trim()
+  const text = tidyLine(typed)
     .replace(/^(?:₹|rs\.?|inr)\s*/i, '')
     .replace(/\/[-=]$/, '')
     .trim();

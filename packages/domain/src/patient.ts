@@ -2,12 +2,13 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { birthDateFromAge } from './age';
 import { unitsBetween, type Day } from './labDay';
 import { accept, refuse, type Outcome } from './outcome';
+import { matchKey, tidyLine } from './typedText';
 
 export const MAX_AGE_YEARS = 125;
 
 /** An Indian number as its ten digits, any other with its country code, and none as ''. */
 export function normalisePhone(typed: string): Outcome<string> {
-  const text = typed.trim();
+  const text = tidyLine(typed);
   if (text === '') return accept('');
   const phone = parsePhoneNumberFromString(text, { defaultCountry: 'IN', extract: false });
   const indian = phone?.country === 'IN';
@@ -19,10 +20,11 @@ export function normalisePhone(typed: string): Outcome<string> {
 
 /** The digits to look for when search text is a phone number or part of one, otherwise null. */
 export function phoneFragment(typed: string): string | null {
-  if (!/^[\d\s()+-]+$/.test(typed)) return null;
-  const whole = normalisePhone(typed);
-  const text = whole.ok ? whole.value : typed.trim().replace(/^(?:\+91|0(?=[1-9]\d{4}))/, '');
-  return text.replace(/\D/g, '');
+  const text = tidyLine(typed);
+  if (!/^[\d ()+-]+$/.test(text)) return null;
+  const whole = normalisePhone(text);
+  const number = whole.ok ? whole.value : text.replace(/^(?:\+91|0(?=[1-9]\d{4}))/, '');
+  return number.replace(/\D/g, '');
 }
 
 /** "98765 43210". */
@@ -48,11 +50,7 @@ export function birthDateOf(
     : accept(born);
 }
 
-const nameKey = (name: string): string =>
-  name
-    .normalize()
-    .toLowerCase()
-    .replace(/[\s.]+/g, '');
+const nameKey = (name: string): string => matchKey(name).replace(/[.'’]/g, '');
 
 /** The known patient to offer in place of a new one. Both phones are normalised. */
 export const findSamePatient = <Known extends { name: string; phone: string }>(

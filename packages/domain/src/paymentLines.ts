@@ -1,5 +1,6 @@
 import { formatRupees, paise, plainRupees, sumPaise, type Paise, type PaymentMode } from './money';
 import { accept, refuse, type Outcome } from './outcome';
+import { withoutSpaces } from './typedText';
 
 /** Money in or out by one mode, as entered. The amount is positive either way. */
 export interface PaymentLine {
@@ -19,8 +20,7 @@ export const totalByMode = (
   mode: PaymentMode,
 ): Paise => totalOf(lines.filter((line) => line.mode === mode));
 
-// Pasted references often carry invisible direction marks.
-const tidyReference = (typed = ''): string => typed.replace(/[\s\p{Cf}]/gu, '');
+const tidyReference = (typed = ''): string => withoutSpaces(typed);
 
 function passesLuhn(digits: string): boolean {
   const sum = [...digits].reverse().reduce((total, digit, place) => {

@@ -108,6 +108,21 @@ test('the collection time can be corrected, and the range follows the age at col
   expect(await lab.reportOf(sample.billId)).toMatchObject({ revision: 1 });
 });
 
+test('an age typed in years also holds for a sample that was collected before the bill', async () => {
+  const sample = await lab.draw(['HB'], { patient: { name: 'Kiran', ageYears: 18, sex: 'M' } });
+  const entered = await enterResults(lab.technician, sample, { HB: '12.5' });
+  const moved = await moveCollection(entered, '2026-12-07T20:00:00+05:30');
+  expect(parameterOf(moved, 'HB')).toMatchObject({ refText: '13–17', result: { flag: 'low' } });
+});
+
+test('a result pasted with hidden marks is read as if it was typed', async () => {
+  const sample = await lab.draw(['HBSAG', 'TSH']);
+  const values = { HBSAG: '\u200eReactive', TSH: '\u202a9.1\u202c' };
+  const saved = await enterResults(lab.technician, sample, values);
+  expect(parameterOf(saved, 'HBSAG').result).toMatchObject({ value: 'Reactive', flag: 'abnormal' });
+  expect(parameterOf(saved, 'TSH').result).toMatchObject({ value: '9.1', flag: 'high' });
+});
+
 test("an added test joins its specimen's tube, and only touched tubes change version", async () => {
   const bill = await billPatient(lab.desk, ['TSH', 'ESR']);
   for (const sample of bill.samples)

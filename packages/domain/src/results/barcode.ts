@@ -1,4 +1,5 @@
 import { accept, refuse, type Outcome } from '../outcome';
+import { withoutSpaces } from '../typedText';
 
 const OWN_SHAPE = /^[78]\d{9}$/;
 const LABEL = /^[\x21-\x7e]{4,40}$/;
@@ -18,7 +19,7 @@ const isOwnBarcode = (code: string): boolean =>
   OWN_SHAPE.test(code) && barcodeFor(Number(code.slice(0, -1))) === code;
 
 /** A code as it is stored. It is text: leading zeros stay. */
-export const cleanBarcode = (typed: string): string => typed.replace(/\s+/g, '').toUpperCase();
+export const cleanBarcode = (typed: string): string => withoutSpaces(typed).toUpperCase();
 
 /** Whether a code that found nothing has the shape of ours, but fails its check digit. */
 export function looksMistyped(typed: string): boolean {

@@ -1,13 +1,13 @@
 import type { Age } from '../age';
 import { accept, refuse, type Outcome } from '../outcome';
+import { matchKey } from '../typedText';
 import {
-  matchKey,
   MAX_PARAMETERS_PER_TEST,
   type ParameterDefinition,
   type ReferenceRange,
   type TestDefinition,
 } from './definitions';
-import { FORMULAS } from './formulas';
+import { FORMULAS, type FormulaName } from './formulas';
 
 const DAYS_IN = { day: 1, month: 365.25 / 12, year: 365.25 };
 
@@ -72,6 +72,22 @@ function textFault(parameter: ParameterDefinition): string | undefined {
   return repeat && `has the preset or alias "${repeat}" twice`;
 }
 
+/** Labs also write mg/dL as "mg%", and g/dL as "gm/dl". */
+const unitKey = (unit: string): string =>
+  matchKey(unit).replace(/gms?/, 'g').replace(/g%$/, 'g/dl');
+
+/** An input with no unit is taken on trust. */
+function unitFault(formula: FormulaName, inputs: ParameterDefinition[]): string | undefined {
+  const wanted = FORMULAS[formula].unit;
+  const stated = inputs.filter(({ unit }) => unit !== '');
+  const expected = wanted === 'same' ? (stated[0]?.unit ?? '') : wanted;
+  const odd = stated.find(({ unit }) => unitKey(unit) !== unitKey(expected));
+  if (wanted === 'any' || !odd) return undefined;
+  return wanted === 'same'
+    ? `needs its inputs in one unit, and they are in ${expected} and ${odd.unit}`
+    : `works only in ${wanted}, and ${odd.code} is in ${odd.unit}`;
+}
+
 function formulaFault(
   { formula, inputs, kind, differential }: ParameterDefinition,
   siblings: ParameterDefinition[],
@@ -84,7 +100,8 @@ function formulaFault(
     (code) => !siblings.some((it) => it.code === code && it.kind === 'numeric' && !it.formula),
   );
   if (unusable !== undefined) return `uses ${unusable}, which is not a typed number of this test`;
-  return undefined;
+  const used = siblings.filter(({ code }) => inputs.includes(code));
+  return unitFault(formula, used);
 }
 
 /** A refusal's `field` is `parameters.<index>` when one parameter is at fault. */

@@ -104,10 +104,6 @@ export const PARAMETER_DEFAULTS: Omit<ParameterDefinition, 'code' | 'name' | 'ki
   differential: false,
 };
 
-/** Names match whole, ignoring case and spacing. */
-export const matchKey = (text: string): string =>
-  text.normalize().replace(/\s+/g, '').toLowerCase();
-
 /**
  * Whether a value entered under one definition means the same under the other. If not, samples
  * already billed must keep the old one: 5.5 mmol/L must never become 5.5 mg/dL.

@@ -1,5 +1,6 @@
 import { accept, refuse, type Confirmation, type Outcome } from '../outcome';
-import { matchKey, MAX_RESULT_LENGTH, type ParameterDefinition } from './definitions';
+import { matchKey } from '../typedText';
+import { MAX_RESULT_LENGTH, type ParameterDefinition } from './definitions';
 import type { Flag } from './flags';
 import { parseNumber } from './numbers';
 import { flagNumber, type AppliedRange } from './ranges';
@@ -51,11 +52,12 @@ function judge(parameter: Parameter, typed: string): Outcome<{ value: string; fl
 
 /** Parses and flags one entry. A blank one gives null. */
 export function readEntry(parameter: Parameter, entry: Entry): Outcome<Reading | null> {
-  if (entry.value.trim() === '') return accept(null);
+  const key = matchKey(entry.value);
+  if (key === '') return accept(null);
   if (entry.value.length > MAX_RESULT_LENGTH) {
     return refuse('result_too_long', `Use at most ${MAX_RESULT_LENGTH} characters.`);
   }
-  if (matchKey(entry.value) === matchKey(NOT_PERFORMED)) {
+  if (key === matchKey(NOT_PERFORMED)) {
     const reason = entry.reason?.trim();
     return reason
       ? accept(withoutValue(NOT_PERFORMED, reason))

@@ -21,6 +21,8 @@ export interface FormulaSubject {
 
 interface Formula {
   inputs: string[];
+  /** The unit that its constants and rounding assume, or `same` if the inputs need only agree. */
+  unit: 'mg/dL' | '%' | 'same' | 'any';
   decimals: number;
   /** A string is the reason why there is no answer. */
   apply(subject: FormulaSubject, ...inputs: Big[]): Big | string;
@@ -51,42 +53,54 @@ function estimateGfr({ sex, years }: FormulaSubject, creatinine: Big): Big | str
 export const FORMULAS: Record<FormulaName, Formula> = {
   ldl: {
     inputs: ['total cholesterol', 'HDL', 'triglycerides'],
+    unit: 'mg/dL',
     decimals: 0,
     apply: (_, total, hdl, tg) =>
       tg.gt(FRIEDEWALD_LIMIT) ? TOO_LIPAEMIC : total.minus(hdl).minus(tg.div(5)),
   },
   vldl: {
     inputs: ['triglycerides'],
+    unit: 'mg/dL',
     decimals: 0,
     apply: (_, tg) => (tg.gt(FRIEDEWALD_LIMIT) ? TOO_LIPAEMIC : tg.div(5)),
   },
   nonHdl: {
     inputs: ['total cholesterol', 'HDL'],
+    unit: 'mg/dL',
     decimals: 0,
     apply: (_, total, hdl) => total.minus(hdl),
   },
   globulin: {
     inputs: ['total protein', 'albumin'],
+    unit: 'same',
     decimals: 1,
     apply: (_, protein, albumin) => protein.minus(albumin),
   },
   agRatio: {
     inputs: ['total protein', 'albumin'],
+    unit: 'same',
     decimals: 1,
     apply: (_, protein, albumin) => divide(albumin, protein.minus(albumin)),
   },
   indirectBilirubin: {
     inputs: ['total bilirubin', 'direct bilirubin'],
+    unit: 'same',
     decimals: 1,
     apply: (_, total, direct) => total.minus(direct),
   },
   ratio: {
     inputs: ['numerator', 'denominator'],
+    unit: 'any',
     decimals: 1,
     apply: (_, top, bottom) => divide(top, bottom),
   },
-  eag: { inputs: ['HbA1c'], decimals: 0, apply: (_, hba1c) => hba1c.times('28.7').minus('46.7') },
-  egfr: { inputs: ['creatinine'], decimals: 0, apply: estimateGfr },
+  eag: {
+    inputs: ['HbA1c'],
+    unit: '%',
+    decimals: 0,
+    apply: (_, hba1c) => hba1c.times('28.7').minus('46.7'),
+  },
+  egfr: { inputs: ['creatinine'], unit: 'mg/dL', decimals: 0, apply: estimateGfr },
 };
 
 /** The answer, rounded half up once, or why there is none. `inputs` are plain decimals. */

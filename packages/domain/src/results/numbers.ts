@@ -1,5 +1,6 @@
 import { GROUPED_DIGITS } from '../money';
 import { accept, refuse, type Outcome } from '../outcome';
+import { tidyLine } from '../typedText';
 
 export type Comparator = '' | '<' | '<=' | '>' | '>=';
 
@@ -26,7 +27,7 @@ const CAUSES: [pattern: RegExp, message: string][] = [
 
 /** Splits off a leading <, >, ≤ or ≥. */
 export function splitComparator(typed: string): [Comparator, string] {
-  const text = typed.trim().replace('≤', '<=').replace('≥', '>=');
+  const text = tidyLine(typed).replace('≤', '<=').replace('≥', '>=');
   const comparator = (['<=', '>=', '<', '>'] as const).find((sign) => text.startsWith(sign)) ?? '';
   return [comparator, text.slice(comparator.length).trim()];
 }

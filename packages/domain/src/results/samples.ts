@@ -1,11 +1,10 @@
+import { MAX_DAYS_BEFORE_BILL } from '../age';
 import { labDay, shiftDay, type Day, type Instant } from '../labDay';
 import { accept, refuse, type Confirmation, type Outcome } from '../outcome';
-import { matchKey } from './definitions';
+import { matchKey } from '../typedText';
 
 export const WORK_QUEUES = ['enter', 'verify'] as const;
 export type WorkQueue = (typeof WORK_QUEUES)[number];
-
-const MAX_DAYS_BEFORE_BILL = 30;
 
 interface Tube {
   specimen: string;

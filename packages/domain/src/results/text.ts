@@ -1,4 +1,5 @@
-import { matchKey, type ParameterDefinition, type Preset } from './definitions';
+import { matchKey, tidyLine } from '../typedText';
+import type { ParameterDefinition, Preset } from './definitions';
 import { isAbnormal, type Flag } from './flags';
 import { parseNumber, splitComparator } from './numbers';
 import { flagNumber, flagSpan, type AppliedRange } from './ranges';
@@ -36,7 +37,7 @@ export function togglePreset(parameter: Choices, typed: string, preset: Preset):
 /** Judges a number, a span or a titre, with or without the parameter's unit after it. */
 function flagMeasure(parameter: TextParameter, typed: string): Flag {
   const unit = parameter.unit.toLowerCase();
-  const lower = typed.toLowerCase();
+  const lower = tidyLine(typed).toLowerCase();
   const bare = unit !== '' && lower.endsWith(unit) ? lower.slice(0, -unit.length) : lower;
   const [comparator, rest] = splitComparator(bare);
   const text = parameter.titre ? rest.replace(/^1\s*(?:[:/]|in)/, '') : rest;
