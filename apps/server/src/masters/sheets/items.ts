@@ -31,8 +31,10 @@ function putItem(
 function firstSpellings(known: string[]): (text: string) => string {
   const spellings = new Map<string, string>();
   const spelt = (text: string): string => {
-    const first = spellings.get(column.bare(text)) ?? text;
-    spellings.set(column.bare(text), first);
+    // Signs count only inside a number: "1/2 hour" is not "12 hour".
+    const key = [column.bare(text), ...(text.match(/\d+/g) ?? [])].join();
+    const first = spellings.get(key) ?? text;
+    spellings.set(key, first);
     return first;
   };
   known.forEach(spelt);
