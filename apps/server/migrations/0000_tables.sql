@@ -112,7 +112,7 @@ CREATE TABLE "patients" (
 	"birth_date" date NOT NULL,
 	"sex" text NOT NULL,
 	"phone" text DEFAULT '' NOT NULL,
-	"search_text" text GENERATED ALWAYS AS (' ' || lower(translate(name, '.,/-', '    ')) || ' ' || phone) STORED NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (' ' || lower(translate(name, '.,/-()''’', '        ')) || ' ' || phone) STORED NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL,
 	CONSTRAINT "patients_lab_id_id_pk" PRIMARY KEY("lab_id","id")
 );
@@ -230,6 +230,18 @@ CREATE TABLE "labs" (
 );
 --> statement-breakpoint
 ALTER TABLE "labs" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "signatories" (
+	"lab_id" uuid DEFAULT current_setting('pathlab.lab')::uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"name" text NOT NULL,
+	"qualification" text NOT NULL,
+	"registration_no" text NOT NULL,
+	"signature_file_id" uuid,
+	CONSTRAINT "signatories_lab_id_user_id_version_pk" PRIMARY KEY("lab_id","user_id","version")
+);
+--> statement-breakpoint
+ALTER TABLE "signatories" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "user_branches" (
 	"lab_id" uuid DEFAULT current_setting('pathlab.lab')::uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -317,6 +329,7 @@ CREATE TABLE "results" (
 	"verified_at" timestamp(3) with time zone,
 	"marked_abnormal" boolean NOT NULL,
 	"frozen" jsonb,
+	"signatory_version" integer,
 	CONSTRAINT "results_lab_id_sample_id_parameter_id_pk" PRIMARY KEY("lab_id","sample_id","parameter_id")
 );
 --> statement-breakpoint
@@ -457,6 +470,8 @@ ALTER TABLE "item_tests" ADD CONSTRAINT "item_tests_test_fk" FOREIGN KEY ("lab_i
 ALTER TABLE "rate_entries" ADD CONSTRAINT "rate_entries_list_fk" FOREIGN KEY ("lab_id","rate_list_id") REFERENCES "public"."rate_lists"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rate_entries" ADD CONSTRAINT "rate_entries_item_fk" FOREIGN KEY ("lab_id","item_id") REFERENCES "public"."catalog_items"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "branches" ADD CONSTRAINT "branches_lab_fk" FOREIGN KEY ("lab_id") REFERENCES "public"."labs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signatories" ADD CONSTRAINT "signatories_user_fk" FOREIGN KEY ("lab_id","user_id") REFERENCES "public"."users"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signatories" ADD CONSTRAINT "signatories_signature_fk" FOREIGN KEY ("lab_id","signature_file_id") REFERENCES "public"."files"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_branches" ADD CONSTRAINT "user_branches_user_fk" FOREIGN KEY ("lab_id","user_id") REFERENCES "public"."users"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_branches" ADD CONSTRAINT "user_branches_branch_fk" FOREIGN KEY ("lab_id","branch_id") REFERENCES "public"."branches"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_signature_fk" FOREIGN KEY ("lab_id","signature_file_id") REFERENCES "public"."files"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -513,6 +528,7 @@ CREATE POLICY "own_lab" ON "rate_lists" AS PERMISSIVE FOR ALL TO public USING ("
 CREATE POLICY "own_lab" ON "branches" AS PERMISSIVE FOR ALL TO public USING ("branches"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
 CREATE POLICY "own_lab" ON "files" AS PERMISSIVE FOR ALL TO public USING ("files"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
 CREATE POLICY "own_lab" ON "labs" AS PERMISSIVE FOR ALL TO public USING ("labs"."id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
+CREATE POLICY "own_lab" ON "signatories" AS PERMISSIVE FOR ALL TO public USING ("signatories"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
 CREATE POLICY "own_lab" ON "user_branches" AS PERMISSIVE FOR ALL TO public USING ("user_branches"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
 CREATE POLICY "own_lab" ON "users" AS PERMISSIVE FOR ALL TO public USING ("users"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint
 CREATE POLICY "own_lab" ON "account_days" AS PERMISSIVE FOR ALL TO public USING ("account_days"."lab_id" = (select current_setting('pathlab.lab')::uuid));--> statement-breakpoint

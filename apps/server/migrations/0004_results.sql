@@ -15,6 +15,7 @@ BEGIN
   reopened.verified_by := NULL;
   reopened.verified_at := NULL;
   reopened.frozen := NULL;
+  reopened.signatory_version := NULL;
   IF TG_OP = 'UPDATE' AND NEW IS NOT DISTINCT FROM reopened AND EXISTS (
     SELECT FROM result_history h
     WHERE (h.lab_id, h.sample_id, h.parameter_id) = (OLD.lab_id, OLD.sample_id, OLD.parameter_id)
@@ -46,3 +47,23 @@ END $$;
 CREATE TRIGGER verified_is_locked
 BEFORE UPDATE OF sample_id, name, method, parameter_ids, comment OR DELETE ON sample_tests
 FOR EACH ROW EXECUTE FUNCTION guard_verified_test();
+
+-- A signed report must not change when its verifier's name, registration or signature does.
+CREATE FUNCTION add_signatory() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  IF (OLD.display_name, OLD.qualification, OLD.registration_no, OLD.signature_file_id)
+    IS DISTINCT FROM (NEW.display_name, NEW.qualification, NEW.registration_no, NEW.signature_file_id)
+  THEN
+    INSERT INTO signatories (lab_id, user_id, version, name, qualification, registration_no, signature_file_id)
+    SELECT NEW.lab_id, NEW.id, count(*) + 1,
+      NEW.display_name, NEW.qualification, NEW.registration_no, NEW.signature_file_id
+    FROM signatories WHERE (lab_id, user_id) = (NEW.lab_id, NEW.id);
+  END IF;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER keep_signatories AFTER INSERT OR UPDATE ON users
+FOR EACH ROW EXECUTE FUNCTION add_signatory();
+
+CREATE TRIGGER append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON signatories
+EXECUTE FUNCTION refuse_rewrite();

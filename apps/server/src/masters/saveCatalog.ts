@@ -5,7 +5,7 @@ import type { Tx } from '../db/database';
 import { isAnyOf, recordsOf } from '../db/queries';
 import { itemTests } from '../db/schema';
 import type { Context } from '../http/context';
-import { reassessTests } from '../results/billSamples';
+import { reassessTests } from '../results/reassess';
 import { saveTestDefinitions } from '../results/testDefinitions';
 import { byId, type Catalog, type Item, type PriceList } from './catalog';
 

@@ -6,9 +6,11 @@ import { found, isAnyOf, only, readCursor, toPage } from '../db/queries';
 import { patients } from '../db/schema';
 import { allowed, requireVersion, type Context } from '../http/context';
 import type { Handlers } from '../http/handler';
-import { reassessPatient } from '../results/billSamples';
+import { reassessPatient } from '../results/reassess';
 import { patientColumns, toPatient } from './patients';
 import { amongLatestMatches, searchFragments } from './search';
+
+const ON_REPORTS = ['name', 'birthDate', 'sex'] as const;
 
 async function knownPatients(ctx: Context, which: SQL): Promise<KnownPatient[]> {
   const lastVisit = sql<Day | null>`(
@@ -49,12 +51,14 @@ export const patientHandlers = {
     const sameAge = body.birthDate === undefined && (body.ageYears ?? ageNow) === ageNow;
     const birthDate = sameAge ? before.birthDate : allowed(birthDateOf(body, ctx.today));
     const { name, sex, phone } = body;
-    const after = await ctx.tx
+    const updated = await ctx.tx
       .update(patients)
       .set({ name, sex, phone, birthDate, version: before.version + 1 })
       .where(isThis)
       .returning(patientColumns);
-    await reassessPatient(ctx, params.id);
-    return toPatient(only(after), ctx.today);
+    const after = only(updated);
+    const reportsChanged = ON_REPORTS.some((field) => after[field] !== before[field]);
+    await reassessPatient(ctx, params.id, { reportsChanged });
+    return toPatient(after, ctx.today);
   },
 } satisfies Partial<Handlers>;

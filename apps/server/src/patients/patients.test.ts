@@ -5,6 +5,7 @@ import { startTestServer, type TestServer, type TestUser } from '../testing';
 import { billPatient } from '../testing/billing';
 import { refusal, reload } from '../testing/counter';
 import { readAllPages } from '../testing/pages';
+import { verifiedBill } from '../testing/reports';
 import { enterResults, parameterOf } from '../testing/results';
 
 let server: TestServer;
@@ -26,6 +27,7 @@ beforeAll(async () => {
   server.setClock('2027-01-07T05:00:00Z');
   await register('B/O Lata', { phone: '9876543210', birthDate: '2026-12-28' });
   for (const name of ['Selvi', 'முருகன்', 'प्रिया शर्मा', "100% D'Souza_"]) await register(name);
+  await register('Anil D’Costa (Baby)');
   await register('Other Sharma', {}, await server.signIn('frontdesk', { orgCode: 'OTHER' }));
 });
 afterAll(() => server.close());
@@ -52,6 +54,10 @@ test.each([
   ['lata 43210', ['B/O Lata', 'Lata Sharma']],
   ['முருக', ['முருகன்']],
   ['शर्मा', ['प्रिया शर्मा']],
+  ['d’souza', ["100% D'Souza_"]],
+  ["anil d'co", ['Anil D’Costa (Baby)']],
+  ['ba', ['Anil D’Costa (Baby)']],
+  ['\u200eselvi', ['Selvi']],
   ['00%', ["100% D'Souza_"]],
   ['%', []],
   ['s_lvi', []],
@@ -92,6 +98,29 @@ test('a correction changes only what it names, and shows on bills and in search'
     ageYears: 63,
     phone: '',
   });
+});
+
+test('a name and a phone pasted from a chat are saved and found without their hidden marks', async () => {
+  const phone = '\u202a+91 91234\u00a056789\u202c';
+  const { patient } = await register('\u200eZarina Wahab', { phone });
+  expect(patient).toMatchObject({ name: 'Zarina Wahab', phone: '9123456789' });
+  expect([await search(phone), await search('za')]).toMatchObject([[patient], [patient]]);
+});
+
+test('a report that went out needs sending again after a new name, but not after a new phone', async () => {
+  const bill = await verifiedBill(await server.signIn('allroles'), 'TSH');
+  const [params, report] = [{ id: bill.patientId }, { billId: bill.id }];
+  await clerk.api.addReportEvent({ params: report, body: { kind: 'shared', letterhead: false } });
+
+  const unchanged = { name: 'Asha Verma', ageYears: 34, sex: 'F' } as const;
+  await clerk.api.correctPatient({
+    params,
+    body: { version: 1, ...unchanged, phone: '9000012345' },
+  });
+  expect(await clerk.api.getReport({ params: report })).toMatchObject({ stage: 'shared' });
+
+  await clerk.api.correctPatient({ params, body: { version: 2, name: 'Asha Varma' } });
+  expect(await clerk.api.getReport({ params: report })).toMatchObject({ sendAgain: true });
 });
 
 test("unverified flags follow a patient's corrected sex", async () => {

@@ -8,13 +8,16 @@ import { patients } from '../db/schema';
 /** From this many matches in each sample of 500, checking rows in turn beats the index. */
 const COMMON_NAME = 7;
 
+// The signs that the column `search_text` turns into spaces. An iPhone types ’ for '.
+const WORD_BREAKS = /[\s.,/()'’-]+/;
+
 /**
  * What a patient's search text must hold: part of a phone number, or every typed word. A word of one
  * or two letters matches only the start of a word.
  */
 export function searchFragments(typed: string): string[] {
   const digits = phoneFragment(typed);
-  const words = digits === null ? typed.split(/[\s.,/-]+/) : [digits];
+  const words = digits === null ? typed.split(WORD_BREAKS) : [digits];
   return words.filter(Boolean).map((word) => ([...word].length < 3 ? ` ${word}` : word));
 }
 

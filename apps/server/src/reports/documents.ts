@@ -8,7 +8,7 @@ import type { DocumentView } from '../pdf/views';
 import { loadBillTests } from '../results/openSample';
 import { loadReport } from './loadReport';
 import { receiptContent } from './receiptView';
-import { reportContent, verifierIds } from './reportView';
+import { reportContent } from './reportView';
 import { loadSignatories, loadStationery } from './stationery';
 
 /** A file's name shows in chats and download lists, so it holds no name of a patient or test. */
@@ -29,7 +29,7 @@ export async function getReportPdf(
   const [stationery, signatories] = await Promise.all([
     loadStationery(ctx, report.branchId, letterhead),
     // A signature must never sit under a value that its owner has not verified.
-    preview ? [] : loadSignatories(ctx, verifierIds(tests)),
+    preview ? [] : loadSignatories(ctx, billId),
   ]);
   const content = reportContent(report, tests, preview);
   const view: DocumentView = { kind: 'report', stationery, signatories, ...content };

@@ -1,5 +1,6 @@
 import { LIMITS, REVISION_HEADER } from '@pathlab/contract';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { upload } from '../masters/testing/sheets';
 import { printPdf } from '../pdf/printer';
 import { billPatient } from '../testing/billing';
 import { overlapsOn, readPdf } from '../testing/readPdf';
@@ -183,6 +184,41 @@ test('a reopened result leaves the report until it is verified again, and then i
   const { text } = await read(bill);
   expect(text).toMatch(/Amended.*14\.32/s);
   expect(text).not.toMatch(/12\.34|Interim/);
+});
+
+test('a report keeps the name, registration and signature that it was signed with', async () => {
+  const owner = await server.signIn('owner', { desktop: true });
+  const params = { id: staff.user.id };
+  const signed = await verifiedBill(staff, 'TSH');
+  const original = await fetchPdf(signed);
+
+  const details = { displayName: 'Dr. Kiran Bose', qualification: 'DNB', registrationNo: '77/1' };
+  await owner.api.changeUser({ params, body: details });
+  await owner.api.setSignature({ params, body: { file: null } });
+
+  expect((await readPdf(original)).pages[0].images).toBe(1);
+  expect((await read(signed)).text).toContain('Dr. Anil Deshmukh\nMBBS, DCP');
+  expect((await fetchPdf(signed)).bytes).toEqual(original.bytes);
+  const { tests } = await staff.api.getSample({ params: { id: signed.samples[0].id } });
+  expect(tests[0].parameters[0].result.verifiedByName).toBe('Dr. Anil Deshmukh');
+
+  const desktop = await server.signIn('pathologist', { desktop: true });
+  const { id, version } = await staff.api.getSample({ params: { id: signed.samples[0].id } });
+  await desktop.api.reopenResults({ params: { id }, body: { version, reason: 'Sign again' } });
+  await verifySample(staff, { id });
+  const [page] = (await read(signed)).pages;
+  expect(page.text).toContain('Verified by\nDr. Kiran Bose\nDNB\nReg. no. 77/1\nEnd of report');
+  expect(page.images).toBe(0);
+});
+
+test('a final report promises nothing for a test that has no parameters', async () => {
+  const owner = await server.signIn('owner', { desktop: true });
+  await upload(owner, 'tests', 'code,name,price\nKARYO,Karyotype,3000');
+  const bill = await billPatient(staff, ['TSH', 'KARYO']);
+  await verifySample(staff, await fillSample(staff, bill.samples[0]));
+  const { text } = await read(bill);
+  expect(text).toContain('Results Not part of this report');
+  expect(text).not.toMatch(/To follow|Interim/);
 });
 
 test('an old report keeps the age at collection', async () => {

@@ -1,4 +1,4 @@
-import type { SampleParameter, SampleTest } from '@pathlab/contract';
+import type { SampleParameter, SampleResult, SampleTest } from '@pathlab/contract';
 import {
   describePatient,
   describeTube,
@@ -33,31 +33,27 @@ function resultRow(parameter: SampleParameter, preview: boolean): ResultRow {
 }
 
 function rowsOf({ parameters }: SampleTest, preview: boolean): ResultRow[] {
+  // It can never take a result, and does not keep the report interim, so nothing is promised.
+  if (parameters.length === 0) return [remarkRow('Results', 'Not part of this report')];
   const rows = parameters
     .filter(({ optional, result }) => !optional || result)
     .map((parameter) => resultRow(parameter, preview));
   const nothingYet = rows.every(({ remark, value }) => remark && value === TO_FOLLOW);
-  return nothingYet && rows.length !== 1 ? [remarkRow('Results', TO_FOLLOW)] : rows;
+  return nothingYet && rows.length > 1 ? [remarkRow('Results', TO_FOLLOW)] : rows;
 }
 
-const verifications = (tests: SampleTest[]): { id: string; name: string; at: Instant }[] =>
-  tests
-    .flatMap(({ parameters }) => parameters)
-    .flatMap(({ result }) =>
-      result?.verifiedBy && result.verifiedAt
-        ? [{ id: result.verifiedBy, name: result.verifiedByName ?? '', at: result.verifiedAt }]
-        : [],
-    );
+const resultsOf = (tests: SampleTest[]): SampleResult[] =>
+  tests.flatMap(({ parameters }) => parameters).flatMap(({ result }) => result ?? []);
 
-export const verifierIds = (tests: SampleTest[]): string[] => [
-  ...new Set(verifications(tests).map(({ id }) => id)),
+const verifierNames = (tests: SampleTest[]): string[] => [
+  ...new Set(resultsOf(tests).flatMap(({ verifiedByName }) => verifiedByName ?? [])),
 ];
 
 function testSection(
   test: BillTest,
   shown: { preview: boolean; collectedAt: Instant; severalVerifiers: boolean },
 ): TestSection {
-  const verifiers = [...new Set(verifications([test]).map(({ name }) => name))].join(', ');
+  const verifiers = verifierNames([test]).join(', ');
   const details = [
     `Specimen: ${describeTube(test)}`,
     test.collectedAt !== shown.collectedAt && `Collected: ${formatInstant(test.collectedAt)}`,
@@ -89,11 +85,11 @@ export function reportContent(
 ): Pick<ReportView, 'heading' | 'departments'> {
   const { patient, billedAt } = report;
   const [collectedAt = billedAt] = tests.map((test) => test.collectedAt).sort();
-  const reportedAt = verifications(tests)
-    .map(({ at }) => at)
+  const reportedAt = resultsOf(tests)
+    .flatMap(({ verifiedAt }) => verifiedAt ?? [])
     .sort()
     .at(-1);
-  const shown = { preview, collectedAt, severalVerifiers: verifierIds(tests).length > 1 };
+  const shown = { preview, collectedAt, severalVerifiers: verifierNames(tests).length > 1 };
   const notices = [
     preview
       ? 'Preview, not for the patient'

@@ -1,6 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
-import { isAnyOf, only } from '../db/queries';
-import { branches, files, labs, users } from '../db/schema';
+import { only } from '../db/queries';
+import { branches, files, labs, results, samples, signatories } from '../db/schema';
 import type { Context } from '../http/context';
 import type { Signatory, Stationery } from '../pdf/views';
 
@@ -28,18 +28,20 @@ export async function loadStationery(
   };
 }
 
-export async function loadSignatories({ tx }: Context, userIds: string[]): Promise<Signatory[]> {
+/** Those who verified a bill's results, each as they were at the time. */
+export async function loadSignatories({ tx }: Context, billId: string): Promise<Signatory[]> {
+  const { userId, version, name, qualification, registrationNo } = signatories;
+  const signedAs = tx
+    .select({ userId: results.verifiedBy, version: results.signatoryVersion })
+    .from(samples)
+    .innerJoin(results, eq(results.sampleId, samples.id))
+    .where(eq(samples.billId, billId));
   const rows = await tx
-    .select({
-      name: users.displayName,
-      qualification: users.qualification,
-      registrationNo: users.registrationNo,
-      signature: files.bytes,
-    })
-    .from(users)
-    .leftJoin(files, eq(files.id, users.signatureFileId))
-    .where(isAnyOf(users.id, userIds))
-    .orderBy(users.id);
+    .select({ name, qualification, registrationNo, signature: files.bytes })
+    .from(signatories)
+    .leftJoin(files, eq(files.id, signatories.signatureFileId))
+    .where(sql`(${userId}, ${version}) in ${signedAs}`)
+    .orderBy(userId, version);
   return rows.map(({ name, qualification, registrationNo, signature }) => ({
     name,
     credentials: [qualification, registrationNo && `Reg. no. ${registrationNo}`].filter(Boolean),

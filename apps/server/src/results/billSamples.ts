@@ -1,12 +1,11 @@
 import type { BillSample } from '@pathlab/contract';
 import { barcodeFor, checkTestRemoval, isVerified, resultStageOf, tubeKey } from '@pathlab/domain';
-import { sql, type SQL } from 'drizzle-orm';
-import { isAnyOf, only } from '../db/queries';
+import { sql } from 'drizzle-orm';
+import { isAnyOf, only, recordsOf } from '../db/queries';
 import { newId } from '../db/schema/columns';
 import { allowed, type Context } from '../http/context';
 import { loadSamples, onBill, type StoredSample } from './loadSamples';
-import { evaluated } from './openSample';
-import { asJson, storeBillStage, storeSample } from './storeSample';
+import { storeBillStage, storeSample } from './storeSample';
 
 interface BillRef {
   id: string;
@@ -92,11 +91,11 @@ async function addTests(
     with made as (
       insert into samples (bill_id, branch_id, collected_at, id, barcode, specimen, timing, total)
       select ${bill.id}, ${bill.branchId}, ${ctx.now}, given.*
-      from jsonb_to_recordset(${asJson(tubes)})
+      from ${recordsOf(tubes)}
         as given (id uuid, barcode text, specimen text, timing text, total int)
     )
     insert into sample_tests (sample_id, test_id, position, name, department, method, parameter_ids)
-    select * from jsonb_to_recordset(${asJson(placed)}) as given ("sampleId" uuid, id uuid,
+    select * from ${recordsOf(placed)} as given ("sampleId" uuid, id uuid,
       position int, name text, department text, method text, "parameterIds" uuid[])`);
   return tubes;
 }
@@ -155,37 +154,4 @@ export async function syncSamples(
     resultStageOf(settled.map(({ progress }) => progress)),
     reportChanged,
   );
-}
-
-/** Raises the versions of samples whose bills are locked, and judges their unverified results again. */
-async function reassess(ctx: Context, which: SQL): Promise<void> {
-  await ctx.tx.execute(sql`
-    update samples s set version = version + 1 where ${which} and s.filled = s.verified`);
-  const unverified = await loadSamples(ctx, sql`${which} and s.filled <> s.verified`);
-  await Promise.all(unverified.map((sample) => storeSample(ctx, sample, evaluated(ctx, sample))));
-}
-
-/** After a patient's row has been corrected: unverified results follow, and so does each report. */
-export async function reassessPatient(ctx: Context, patientId: string): Promise<void> {
-  await ctx.tx.execute(sql`
-    update bills set report_revision = report_revision + 1
-    where id in (select id from bills where patient_id = ${patientId} order by id for no key update)`);
-  await reassess(ctx, sql`s.bill_id in (select id from bills where patient_id = ${patientId})`);
-}
-
-/** After these tests' parameters have changed: their waiting samples follow, in every branch. */
-export async function reassessTests(ctx: Context, testIds: readonly string[]): Promise<void> {
-  if (testIds.length === 0) return;
-  // One arm for each queue's partial index, so that finished samples are never read.
-  const waiting = await ctx.tx.execute<{ id: string }>(sql`
-    with waiting as materialized (
-      select id, bill_id from samples where filled < total
-      union select id, bill_id from samples where verified < filled
-    )
-    select waiting.id from waiting join bills b on b.id = waiting.bill_id
-    where array(select test_id from sample_tests where sample_id = waiting.id)
-      && ${sql.param(testIds)}::uuid[]
-    order by b.id for no key update of b`);
-  const ids = waiting.map(({ id }) => id);
-  await reassess(ctx, isAnyOf(sql`s.id`, ids));
 }

@@ -76,7 +76,8 @@ const parametersQuery = (which: SQL): SQL => sql`
       'enteredAt', to_char(r.entered_at at time zone 'UTC', ${ISO_INSTANT}),
       'verifiedAt', to_char(r.verified_at at time zone 'UTC', ${ISO_INSTANT}),
       'enteredByName', (select display_name from users where id = r.entered_by),
-      'verifiedByName', (select display_name from users where id = r.verified_by)
+      'verifiedByName', (select name from signatories
+        where user_id = r.verified_by and version = r.signatory_version)
     ) end as result
   from samples s
   join sample_tests st on st.sample_id = s.id

@@ -8,15 +8,12 @@ import {
   type ResultStage,
 } from '@pathlab/domain';
 import { sql, type SQL } from 'drizzle-orm';
-import { isAnyOf } from '../db/queries';
+import { isAnyOf, recordsOf } from '../db/queries';
 import type { FrozenParameter } from '../db/schema';
 import { newId } from '../db/schema/columns';
 import type { Context } from '../http/context';
 import type { StoredSample } from './loadSamples';
 import { parametersOf } from './openSample';
-
-/** Rows as one parameter, for `jsonb_to_recordset`, so the statement's text never varies. */
-export const asJson = (rows: unknown[]): SQL => sql`${JSON.stringify(rows)}::text::jsonb`;
 
 const differs = (a: SampleResult, b: SampleResult, fields: (keyof SampleResult)[]): boolean =>
   fields.some((field) => a[field] !== b[field]);
@@ -80,7 +77,7 @@ async function retireResults(
       entered_at, verified_by, verified_at, change, change_reason, changed_by, changed_at)
     select given.id, sample_id, parameter_id, value, reason, flag, entered_by, entered_at,
       verified_by, verified_at, change, ${reason}, ${ctx.caller.user.id}, ${ctx.now}
-    from jsonb_to_recordset(${asJson(outgoing)}) as given (id uuid, parameter_id uuid, change text)
+    from ${recordsOf(outgoing)} as given (id uuid, parameter_id uuid, change text)
     join results using (parameter_id)
     where sample_id = ${before.id}`);
 }
@@ -97,15 +94,18 @@ function upsertResults(before: StoredSample, after: StoredSample): SQL | null {
   if (rows.length === 0) return null;
   return sql`
     insert into results (sample_id, parameter_id, value, reason, flag, marked_abnormal,
-      entered_by, entered_at, verified_by, verified_at, frozen)
-    select ${after.id}, given.*
-    from jsonb_to_recordset(${asJson(rows)}) as given (id uuid, value text, reason text, flag text,
+      entered_by, entered_at, verified_by, verified_at, frozen, signatory_version)
+    select ${after.id}, given.*, case when "verifiedBy" is not null
+      then (select max(version) from signatories where user_id = "verifiedBy") end
+    from ${recordsOf(rows)} as given (id uuid, value text, reason text, flag text,
       "markedAbnormal" boolean, "enteredBy" uuid, "enteredAt" timestamptz,
       "verifiedBy" uuid, "verifiedAt" timestamptz, frozen jsonb)
     on conflict (lab_id, sample_id, parameter_id) do update
-    set (value, reason, flag, marked_abnormal, entered_by, entered_at, verified_by, verified_at, frozen)
-      = (excluded.value, excluded.reason, excluded.flag, excluded.marked_abnormal, excluded.entered_by,
-        excluded.entered_at, excluded.verified_by, excluded.verified_at, excluded.frozen)`;
+    set (value, reason, flag, marked_abnormal, entered_by, entered_at, verified_by, verified_at,
+        frozen, signatory_version)
+      = (excluded.value, excluded.reason, excluded.flag, excluded.marked_abnormal,
+        excluded.entered_by, excluded.entered_at, excluded.verified_by, excluded.verified_at,
+        excluded.frozen, excluded.signatory_version)`;
 }
 
 /** Writes what differs between two states of a sample, and gives the new one with its progress. */

@@ -38,7 +38,9 @@ export const patients = pgTable(
     /** Every word follows a space, so that a search can ask for the start of a word. */
     searchText: text()
       .notNull()
-      .generatedAlwaysAs(sql`' ' || lower(translate(name, '.,/-', '    ')) || ' ' || phone`),
+      .generatedAlwaysAs(
+        sql`' ' || lower(translate(name, '.,/-()''’', '        ')) || ' ' || phone`,
+      ),
     version: integer().notNull().default(1),
   },
   labRecord,

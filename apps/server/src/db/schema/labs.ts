@@ -79,6 +79,26 @@ export const users = pgTable(
   ],
 );
 
+/** How each user has been printed under results. A trigger on `users` adds a row at each change. */
+export const signatories = pgTable(
+  'signatories',
+  {
+    labId: labId(),
+    userId: uuid().notNull(),
+    version: integer().notNull(),
+    name: text().notNull(),
+    qualification: text().notNull(),
+    registrationNo: text().notNull(),
+    signatureFileId: uuid(),
+  },
+  (t) => [
+    primaryKey({ columns: [t.labId, t.userId, t.version] }),
+    ownLabOnly(t.labId),
+    refersTo('signatories_user', [t.labId, t.userId], users),
+    refersTo('signatories_signature', [t.labId, t.signatureFileId], files),
+  ],
+);
+
 export const userBranches = pgTable(
   'user_branches',
   { labId: labId(), userId: uuid().notNull(), branchId: uuid().notNull() },

@@ -110,6 +110,8 @@ export const results = pgTable(
     ...resultColumns,
     markedAbnormal: boolean().notNull(),
     frozen: jsonb().$type<FrozenParameter>(),
+    /** With `verifiedBy`, the row of `signatories` that it was signed as. */
+    signatoryVersion: integer(),
   },
   (t) => [
     primaryKey({ columns: [t.labId, t.sampleId, t.parameterId] }),
