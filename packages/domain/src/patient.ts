@@ -1,7 +1,7 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
-import { birthDateFromAge } from './age';
+import { birthDateFromAge, type Sex } from './age';
 import { unitsBetween, type Day } from './labDay';
-import { accept, refuse, type Outcome } from './outcome';
+import { accept, refuse, type Confirmation, type Outcome } from './outcome';
 import { matchKey, tidyLine } from './typedText';
 
 export const MAX_AGE_YEARS = 125;
@@ -61,3 +61,24 @@ export const findSamePatient = <Known extends { name: string; phone: string }>(
     ({ name, phone }) =>
       phone !== '' && phone === typed.phone && nameKey(name) === nameKey(typed.name),
   );
+
+interface PrintedPatient {
+  name: string;
+  birthDate: Day;
+  sex: Sex;
+}
+
+/** What correcting a patient does to their reports. `signed` is whether any result is verified. */
+export function correctionEffects(
+  before: PrintedPatient,
+  after: PrintedPatient,
+  signed: boolean,
+): { reportsChanged: boolean; questions: Confirmation[] } {
+  const rangesMove = before.sex !== after.sex || before.birthDate !== after.birthDate;
+  const message =
+    'This patient has verified results, whose ranges and flags stay those for the earlier age and sex. Ask the pathologist to check them before a report goes out.';
+  return {
+    reportsChanged: rangesMove || before.name !== after.name,
+    questions: rangesMove && signed ? [{ code: 'verified_flags_stay', message }] : [],
+  };
+}

@@ -1,16 +1,14 @@
 import { fields, type KnownPatient } from '@pathlab/contract';
-import { ageInYears, birthDateOf, type Day } from '@pathlab/domain';
-import { desc, eq, sql, type SQL } from 'drizzle-orm';
+import { ageInYears, birthDateOf, correctionEffects, type Day } from '@pathlab/domain';
+import { and, desc, eq, gt, sql, type SQL } from 'drizzle-orm';
 import { advanceOf } from '../billing/advances';
 import { found, isAnyOf, only, readCursor, toPage } from '../db/queries';
-import { patients } from '../db/schema';
+import { bills, patients, samples } from '../db/schema';
 import { allowed, requireVersion, type Context } from '../http/context';
 import type { Handlers } from '../http/handler';
 import { reassessPatient } from '../results/reassess';
 import { patientColumns, toPatient } from './patients';
 import { amongLatestMatches, searchFragments } from './search';
-
-const ON_REPORTS = ['name', 'birthDate', 'sex'] as const;
 
 async function knownPatients(ctx: Context, which: SQL): Promise<KnownPatient[]> {
   const lastVisit = sql<Day | null>`(
@@ -23,6 +21,15 @@ async function knownPatients(ctx: Context, which: SQL): Promise<KnownPatient[]> 
     .where(which)
     .orderBy(desc(patients.id));
   return rows.map((row) => toPatient(row, ctx.today));
+}
+
+async function hasVerifiedResults({ tx }: Context, patientId: string): Promise<boolean> {
+  const rows = await tx
+    .select({ id: samples.id })
+    .from(bills)
+    .innerJoin(samples, eq(samples.billId, bills.id))
+    .where(and(eq(bills.patientId, patientId), gt(samples.verified, 0)));
+  return rows.length > 0;
 }
 
 export const patientHandlers = {
@@ -57,7 +64,9 @@ export const patientHandlers = {
       .where(isThis)
       .returning(patientColumns);
     const after = only(updated);
-    const reportsChanged = ON_REPORTS.some((field) => after[field] !== before[field]);
+    const signed = await hasVerifiedResults(ctx, params.id);
+    const { reportsChanged, questions } = correctionEffects(before, after, signed);
+    ctx.ask(...questions);
     await reassessPatient(ctx, params.id, { reportsChanged });
     return toPatient(after, ctx.today);
   },

@@ -226,13 +226,16 @@ test('a change of unit never relabels a value that was entered in the old one', 
   expect(parameterOf(await lab.draw(['CALCIUM']), 'CALCIUM').unit).toBe('mmol/L');
 });
 
-test('correcting a patient reflags unverified results and eGFR, and leaves verified ones', async () => {
+test('correcting a patient reflags unverified results and eGFR, and warns that verified ones stay', async () => {
   const sample = await lab.draw(['CREAT', 'URIC'], MAN_OF_55);
   await enterResults(lab.technician, sample, { CREAT: '1.2', URIC: '7' });
   const before = await verifySample(lab.pathologist, sample, ['URIC']);
   const untouched = await lab.draw(['TSH'], { patientId: sample.patient.id });
   const { id, version } = sample.patient;
-  await lab.desk.api.correctPatient({ params: { id }, body: { version, sex: 'F' } });
+  const correct = (confirm?: string[]) =>
+    lab.desk.api.correctPatient({ params: { id }, body: { version, sex: 'F', confirm } });
+  await expect(correct()).rejects.toMatchObject({ body: { confirm: ['verified_flags_stay'] } });
+  await correct(['verified_flags_stay']);
 
   const after = await lab.reload(sample);
   expect(after.version).toBe(before.version + 1);
