@@ -1,11 +1,8 @@
-import { ROLES } from '@pathlab/domain';
+import { LAB_PLANS, ROLES } from '@pathlab/domain';
 import { z } from 'zod';
 import { credentials, newPassword } from './auth';
 import type { EndpointTable } from './endpoint';
 import { done, id, idParams, LIMITS, line, page, requiredLine, writeBody } from './fields';
-
-export const LAB_PLANS = ['cloud', 'trial'] as const;
-export type LabPlan = (typeof LAB_PLANS)[number];
 
 const ADDRESS_LENGTH = 200;
 

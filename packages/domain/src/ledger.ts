@@ -1,5 +1,5 @@
 import { financialYear, type Day } from './labDay';
-import type { Paise, PaymentMode } from './money';
+import { NOT_POSITIVE, type Paise, type PaymentMode } from './money';
 import { accept, refuse, type Outcome } from './outcome';
 
 export const FIXED_ACCOUNTS = [
@@ -51,7 +51,7 @@ export function checkEntry<Entry extends { amount: Paise; date: Day }>(
   entry: Entry,
   today: Day,
 ): Outcome<Entry> {
-  if (entry.amount <= 0) return refuse('amount_zero', 'Enter an amount above zero.', 'amount');
+  if (entry.amount <= 0) return NOT_POSITIVE;
   if (entry.date > today) return refuse('date_future', 'The date cannot be in the future.', 'date');
   return accept(entry);
 }

@@ -43,6 +43,9 @@ export function parseRupees(typed: string): Outcome<Paise> {
     : accept(paise(amount));
 }
 
+/** The refusal of a payment or an entry that moves no money. */
+export const NOT_POSITIVE = refuse('amount_not_positive', 'Enter an amount above zero.', 'amount');
+
 type Decimals = 'always' | 'ifAny';
 
 /** "1250.50", for an input, a UPI link or a spreadsheet. */

@@ -1,4 +1,12 @@
-import { formatRupees, paise, plainRupees, sumPaise, type Paise, type PaymentMode } from './money';
+import {
+  formatRupees,
+  NOT_POSITIVE,
+  paise,
+  plainRupees,
+  sumPaise,
+  type Paise,
+  type PaymentMode,
+} from './money';
 import { accept, refuse, type Outcome } from './outcome';
 import { withoutSpaces } from './typedText';
 
@@ -65,7 +73,7 @@ const MISSING_REFERENCE = {
 
 /** A refusal's field is `amount`, `ref` or `cardLast4`. Cash keeps no reference. */
 export function checkPaymentLine({ mode, amount, ...typed }: PaymentLine): Outcome<CheckedLine> {
-  if (amount <= 0) return refuse('amount_not_positive', 'Enter an amount above ₹0.', 'amount');
+  if (amount <= 0) return NOT_POSITIVE;
   if (mode === 'cash') return accept({ mode, amount, ref: '', cardLast4: '' });
   const ref = tidyReference(typed.ref);
   if (ref === '') return refuse('reference_required', MISSING_REFERENCE[mode], 'ref');

@@ -2,6 +2,7 @@ import { billBalance } from './billTotals';
 import type { Day } from './labDay';
 import {
   formatRupees,
+  NOT_POSITIVE,
   paise,
   PAYMENT_MODE_LABELS,
   PAYMENT_MODES,
@@ -124,7 +125,7 @@ export function drawAdvance<Holder extends { advance: Paise }>(
   due: Paise,
   holders: readonly Holder[],
 ): Outcome<{ from: Holder; amount: Paise }[]> {
-  if (amount <= 0) return refuse('amount_not_positive', 'Enter an amount above ₹0.');
+  if (amount <= 0) return NOT_POSITIVE;
   if (amount > due) {
     return refuse('advance_exceeds_due', `Only ${formatRupees(due)} is due on this bill.`);
   }

@@ -32,3 +32,14 @@ export type Permission = keyof typeof GRANTS;
 
 export const can = (roles: readonly Role[], permission: Permission): boolean =>
   GRANTS[permission].some((role) => roles.includes(role));
+
+export const LAB_PLANS = ['cloud', 'trial'] as const;
+export type LabPlan = (typeof LAB_PLANS)[number];
+
+export interface Subscription {
+  plan: LabPlan;
+  mobileAddon: boolean;
+}
+
+export const admitsPhones = ({ plan, mobileAddon }: Subscription): boolean =>
+  plan === 'cloud' && mobileAddon;

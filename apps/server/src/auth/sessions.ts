@@ -1,5 +1,5 @@
 import { apiError, LIMITS, type ApiError, type Profile } from '@pathlab/contract';
-import type { Instant } from '@pathlab/domain';
+import { admitsPhones, type Instant } from '@pathlab/domain';
 import { and, eq, gt, lte, ne, sql } from 'drizzle-orm';
 import { createHash, randomBytes } from 'node:crypto';
 import { validate } from 'uuid';
@@ -38,7 +38,7 @@ const liveSession = reusable((db) =>
       role: users.role,
       extraRoles: users.extraRoles,
       org: { id: labs.id, code: labs.code, name: labs.name, demo: labs.demo, upiId: labs.upiId },
-      mobileEnabled: sql<boolean>`${labs.plan} = 'cloud' and ${labs.mobileAddon}`,
+      subscription: { plan: labs.plan, mobileAddon: labs.mobileAddon },
       letterheadFileId: labs.letterheadFileId,
       branches: usersBranches,
     })
@@ -64,7 +64,8 @@ export async function authenticate(
   const tokenHash = digest(token);
   const [row] = await liveSession(tx, { tokenHash, now });
   if (!row) throw signedOut();
-  const { device, role, branches, mobileEnabled } = row;
+  const { device, role, branches } = row;
+  const mobileEnabled = admitsPhones(row.subscription);
   if (device === 'phone' && !mobileEnabled) {
     throw apiError('addon_inactive', 'Mobile add-on not active for this lab');
   }

@@ -97,7 +97,7 @@ test('a reversed range, a bad month, a stray cursor and an unknown account name 
 });
 
 test('a voucher needs an amount, a past date, a desktop token and the branch', async () => {
-  await expect(post({ amount: 0 })).rejects.toMatchObject({ code: 'amount_zero' });
+  await expect(post({ amount: 0 })).rejects.toMatchObject({ code: 'amount_not_positive' });
   await expect(post({ date: '2027-01-07' })).rejects.toMatchObject({ code: 'date_future' });
   const ownersPhone = await server.signIn('owner', { orgCode: 'OTHER' });
   await expect(post({}, ownersPhone)).rejects.toMatchObject({ status: 403 });

@@ -1,5 +1,6 @@
 // What the person who runs the server does, straight on the database.
-import { credentials, type LabPlan } from '@pathlab/contract';
+import { credentials } from '@pathlab/contract';
+import { admitsPhones, type LabPlan, type Subscription } from '@pathlab/domain';
 import { eq } from 'drizzle-orm';
 import { existsSync } from 'node:fs';
 import { setPassword } from '../auth/passwords';
@@ -56,18 +57,18 @@ const inLab = (typedCode: string, work: (tx: Tx) => Promise<void>): Promise<void
     await db.write(labId, work);
   });
 
-interface Subscription {
+interface PlanOptions {
   plan?: LabPlan;
   mobileAddon?: 'on' | 'off';
 }
 
-const describeLab = (lab: { code: string; plan: LabPlan; mobileAddon: boolean }): string =>
-  `${lab.code} is on the ${lab.plan} plan with the mobile add-on ${lab.mobileAddon ? 'on' : 'off'}, so phones ${lab.plan === 'cloud' && lab.mobileAddon ? 'can' : 'cannot'} sign in.`;
+const describeLab = (lab: Subscription & { code: string }): string =>
+  `${lab.code} is on the ${lab.plan} plan with the mobile add-on ${lab.mobileAddon ? 'on' : 'off'}, so phones ${admitsPhones(lab) ? 'can' : 'cannot'} sign in.`;
 
 export const migrateDatabase = (): Promise<void> =>
   withDatabase(async () => console.log('The database is up to date.'));
 
-export async function create(options: Subscription): Promise<void> {
+export async function create(options: PlanOptions): Promise<void> {
   if (readConfig(process.env).DATABASE_URL === undefined) {
     throw new Error(
       `A real lab needs a PostgreSQL server. The built-in database does not sync to disk, so a power cut would lose bills and results. ${NO_DATABASE}`,
@@ -80,7 +81,7 @@ export async function create(options: Subscription): Promise<void> {
   });
 }
 
-export async function subscribe(code: string, { plan, mobileAddon }: Subscription): Promise<void> {
+export async function subscribe(code: string, { plan, mobileAddon }: PlanOptions): Promise<void> {
   if (!plan && !mobileAddon) throw new Error('Give --plan, --mobile-addon or both.');
   await inLab(code, async (tx) => {
     const changes = { plan, mobileAddon: mobileAddon && mobileAddon === 'on' };

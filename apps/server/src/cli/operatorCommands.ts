@@ -1,4 +1,4 @@
-import { LAB_PLANS } from '@pathlab/contract';
+import { LAB_PLANS } from '@pathlab/domain';
 import type { Command, Option } from 'commander';
 import { readConfig } from '../config';
 import { addCommand, choice } from './command';

@@ -1,4 +1,5 @@
-import { labCode, labDetails, LAB_PLANS, newBranch, newUser } from '@pathlab/contract';
+import { labCode, labDetails, newBranch, newUser } from '@pathlab/contract';
+import { LAB_PLANS } from '@pathlab/domain';
 import { z } from 'zod';
 import type { Database } from '../db/database';
 import { labs } from '../db/schema';

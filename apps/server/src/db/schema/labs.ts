@@ -1,5 +1,4 @@
-import type { LabPlan } from '@pathlab/contract';
-import type { Role } from '@pathlab/domain';
+import type { LabPlan, Role } from '@pathlab/domain';
 import {
   boolean,
   foreignKey,
