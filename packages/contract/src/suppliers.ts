@@ -34,7 +34,6 @@ const summary = z.object({
   name: z.string(),
   outstanding: money,
 });
-export type SupplierSummary = z.output<typeof summary>;
 
 const transaction = z.object({
   id,

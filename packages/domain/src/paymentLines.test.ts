@@ -1,13 +1,7 @@
 import { expect, test } from 'vitest';
 import { paise } from './money';
-import {
-  cashChange,
-  checkPaymentLine,
-  likelyTenders,
-  mayKeepReference,
-  referenceHint,
-  upiLink,
-} from './paymentLines';
+import { checkPaymentLine, mayKeepReference, referenceHint } from './paymentLines';
+import { cashChange, likelyTenders, upiLink } from './tender';
 
 test('a 500 note against 450 records 450 and gives 50 back, and a smaller one is a part payment', () => {
   expect(cashChange(paise(450_00), paise(500_00))).toEqual({ amount: 450_00, change: 50_00 });

@@ -28,23 +28,10 @@ function changeOf(
   return differs(before, after, ['value', 'reason', 'markedAbnormal']) ? 'replaced' : null;
 }
 
-const freeze = ({
-  name,
-  unit,
-  refLow,
-  refHigh,
-  refText,
-  criticalLow,
-  criticalHigh,
-}: SampleParameter): FrozenParameter => ({
-  name,
-  unit,
-  refLow,
-  refHigh,
-  refText,
-  criticalLow,
-  criticalHigh,
-});
+function freeze(parameter: SampleParameter): FrozenParameter {
+  const { name, unit, refLow, refHigh, refText, criticalLow, criticalHigh } = parameter;
+  return { name, unit, refLow, refHigh, refText, criticalLow, criticalHigh };
+}
 
 const progressAcross = (parameters: SampleParameter[]): Progress =>
   countProgress(

@@ -62,6 +62,3 @@ export async function saveTestDefinitions(
     on conflict (lab_id, id) do update
     set active = true, position = excluded.position, definition = excluded.definition`);
 }
-
-export const saveTestDefinition = (tx: Tx, testId: string, test: TestDefinition): Promise<void> =>
-  saveTestDefinitions(tx, new Map([[testId, test]]));

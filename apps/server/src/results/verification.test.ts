@@ -11,7 +11,7 @@ import { TEST_START } from '../testing';
 import { billPatient } from '../testing/billing';
 import { MAN_OF_55, setUpLabBench } from '../testing/labBench';
 import { enterResults, fillSample, parameterOf, verifySample } from '../testing/results';
-import { loadTestDefinitions, saveTestDefinition } from './testDefinitions';
+import { loadTestDefinitions, saveTestDefinitions } from './testDefinitions';
 
 const lab = setUpLabBench();
 
@@ -38,11 +38,8 @@ const redefine = (
   lab.server.db.write(lab.desk.org.id, async (tx) => {
     const { id } = sample.tests[0]!;
     const test = (await loadTestDefinitions(tx)).get(id)!;
-    await saveTestDefinition(tx, id, {
-      ...test,
-      method: 'Newer',
-      parameters: change(test.parameters),
-    });
+    const newer = { ...test, method: 'Newer', parameters: change(test.parameters) };
+    await saveTestDefinitions(tx, new Map([[id, newer]]));
   });
 
 test("a bill's stage follows all its tubes; only verifying changes its report, and nothing its version", async () => {

@@ -1,8 +1,8 @@
-import { paise, type ItemKind } from '@pathlab/domain';
+import { paise, type ItemKind, type TestDefinition } from '@pathlab/domain';
 import type { Tx } from '../../db/database';
 import { catalogItems, itemTests } from '../../db/schema';
 import { newId } from '../../db/schema/columns';
-import { saveTestDefinition } from '../../results/testDefinitions';
+import { saveTestDefinitions } from '../../results/testDefinitions';
 import { BIOCHEMISTRY } from './biochemistry';
 import { HAEMATOLOGY } from './haematology';
 import { MICROSCOPY } from './microscopy';
@@ -52,6 +52,7 @@ export async function installStarterCatalog(tx: Tx): Promise<string[]> {
     existing.map((item) => [item.code, item]),
   );
   const added: string[] = [];
+  const definitions = new Map<string, TestDefinition>();
   for (const { code, name, kind, rupees, testCodes, definition } of ITEMS) {
     // The lab may use one of a group's codes for a panel of its own.
     const clashes = testCodes.some((test) => (known.get(test)?.kind ?? 'test') !== 'test');
@@ -65,8 +66,9 @@ export async function installStarterCatalog(tx: Tx): Promise<string[]> {
     await tx
       .insert(itemTests)
       .values(members.map((test, position) => ({ itemId: id, testId: test.id, position })));
-    if (definition) await saveTestDefinition(tx, id, definition);
+    if (definition) definitions.set(id, definition);
     added.push(code);
   }
+  await saveTestDefinitions(tx, definitions);
   return added;
 }
