@@ -51,8 +51,8 @@ export const billReason = requiredLine(LIMITS.noteLength, 'Give the reason.');
 
 const discountRule = z.object({
   kind: z.enum(DISCOUNT_KINDS),
-  value: z.number(),
-  roundOff: z.boolean().optional(),
+  value: z.number().describe('Paise, or a percentage with up to two decimals'),
+  roundOff: z.boolean().optional().describe("Adds the net's odd paise to the discount"),
 });
 
 const surplus = z.object({ action: z.enum(SURPLUS_ACTIONS), refunds: paymentLines.optional() });
@@ -64,8 +64,9 @@ const billContents = {
     .max(BILL_LIMITS.items, `A bill holds at most ${BILL_LIMITS.items} items.`),
   discount: discountRule.optional(),
   referrer: line(LIMITS.nameLength).optional(),
-  /** The net that the user saw. If prices have since changed it, the server asks first. */
-  expectedNet: amount.optional(),
+  expectedNet: amount
+    .optional()
+    .describe('The net that the user saw. Any other is confirmed first'),
 };
 
 export const billPayment = z.object({
@@ -191,8 +192,9 @@ export const billEndpoints = {
       patient: patientDetails.optional(),
       clientId: id.nullish(),
       ...billContents,
-      /** How much of the payer's advance to move onto this bill, before `payments`. */
-      useAdvance: amount.optional(),
+      useAdvance: amount
+        .optional()
+        .describe("How much of the payer's advance to move onto this bill"),
       payments: paymentLines.optional(),
     }).refine((body) => (body.patientId === undefined) !== (body.patient === undefined), {
       error: 'Choose a known patient or add a new one, not both.',

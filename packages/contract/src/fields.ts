@@ -68,8 +68,7 @@ export const requiredLine = (max: number, whenBlank: string): z.ZodString =>
 
 export const searchText = line(LIMITS.nameLength).optional();
 
-/** A query-string flag: `true` or `false`. */
-export const queryFlag = z.stringbool().optional();
+export const queryFlag = z.stringbool().optional().describe('true or false');
 
 export const pageQuery = {
   cursor: z.string().max(400).optional(),
