@@ -115,14 +115,6 @@ test('an age typed in years also holds for a sample that was collected before th
   expect(parameterOf(moved, 'HB')).toMatchObject({ refText: '13–17', result: { flag: 'low' } });
 });
 
-test('a result pasted with hidden marks is read as if it was typed', async () => {
-  const sample = await lab.draw(['HBSAG', 'TSH']);
-  const values = { HBSAG: '\u200eReactive', TSH: '\u202a9.1\u202c' };
-  const saved = await enterResults(lab.technician, sample, values);
-  expect(parameterOf(saved, 'HBSAG').result).toMatchObject({ value: 'Reactive', flag: 'abnormal' });
-  expect(parameterOf(saved, 'TSH').result).toMatchObject({ value: '9.1', flag: 'high' });
-});
-
 test("an added test joins its specimen's tube, and only touched tubes change version", async () => {
   const bill = await billPatient(lab.desk, ['TSH', 'ESR']);
   for (const sample of bill.samples)

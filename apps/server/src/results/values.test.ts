@@ -248,3 +248,23 @@ test('every starter test can be filled with normal values and verified', async (
   expect(codes.length).toBeGreaterThanOrEqual(40);
   expect(await lab.reportOf(bill.id)).toMatchObject({ stage: 'verified' });
 });
+
+test('a result pasted with hidden marks is read as if it was typed', async () => {
+  const sample = await lab.draw(['HBSAG', 'TSH']);
+  const values = { HBSAG: '\u200eReactive', TSH: '\u202a9.1\u202c' };
+  const saved = await enterResults(lab.technician, sample, values);
+  expect(parameterOf(saved, 'HBSAG').result).toMatchObject({ value: 'Reactive', flag: 'abnormal' });
+  expect(parameterOf(saved, 'TSH').result).toMatchObject({ value: '9.1', flag: 'high' });
+});
+
+test.each([
+  ['10-12 / HPF', 'high'],
+  ['10-12 hpf', 'high'],
+  ['10—12 per hpf', 'high'],
+  ['Plenty/hpf', 'high'],
+  ['nil /hpf', 'normal'],
+  ['/hpf', 'unassessed'],
+])('pus cells typed as "%s" are kept so, and are %s', async (value, flag) => {
+  const saved = await enterResults(lab.technician, await lab.draw(['URINE']), { PUS: value });
+  expect(parameterOf(saved, 'PUS').result).toMatchObject({ value, flag });
+});

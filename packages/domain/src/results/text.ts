@@ -34,17 +34,22 @@ export function togglePreset(parameter: Choices, typed: string, preset: Preset):
   return [...agreeing, preset.value].join(', ');
 }
 
-/** Judges a number, a span or a titre, with or without the parameter's unit after it. */
-function flagMeasure(parameter: TextParameter, typed: string): Flag {
-  const unit = parameter.unit.toLowerCase();
-  const lower = tidyLine(typed).toLowerCase();
-  const bare = unit !== '' && lower.endsWith(unit) ? lower.slice(0, -unit.length) : lower;
-  const [comparator, rest] = splitComparator(bare);
+/** In lower case, less the parameter's unit: "/hpf" is also typed "/ HPF", "per hpf" and "hpf". */
+function withoutUnit({ unit }: TextParameter, typed: string): string {
+  const text = tidyLine(typed).toLowerCase();
+  const ending = unit.toLowerCase().replace(/^\//, '');
+  if (ending === '' || !text.endsWith(ending)) return text;
+  return text.slice(0, -ending.length).replace(/(?:\/|per) ?$/, '');
+}
+
+/** Judges a number, a span or a titre. */
+function flagMeasure(parameter: TextParameter, measure: string): Flag {
+  const [comparator, rest] = splitComparator(measure);
   const text = parameter.titre ? rest.replace(/^1\s*(?:[:/]|in)/, '') : rest;
   const number = parseNumber(comparator + text);
   if (number.ok) return flagNumber(number.value, parameter);
 
-  const ends = text.split(/[-–]|to/).map(parseNumber);
+  const ends = text.split(/[-–—]|to/).map(parseNumber);
   const plain = ends.flatMap((end) =>
     end.ok && !end.value.comparator ? Number(end.value.digits) : [],
   );
@@ -54,9 +59,9 @@ function flagMeasure(parameter: TextParameter, typed: string): Flag {
 }
 
 function flagPart(parameter: TextParameter, part: string): Flag {
-  const preset = findPreset(parameter, part);
+  const preset = findPreset(parameter, part) ?? findPreset(parameter, withoutUnit(parameter, part));
   if (preset && preset.flag !== 'unassessed') return preset.flag;
-  return flagMeasure(parameter, preset?.value ?? part);
+  return flagMeasure(parameter, withoutUnit(parameter, preset?.value ?? part));
 }
 
 function combine(flags: Flag[]): Flag {

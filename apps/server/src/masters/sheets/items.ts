@@ -73,7 +73,10 @@ export const tests: Sheet<TestRow> = {
         fillNormal,
       };
       if (test.active && test.definition.parameters.length === 0) {
-        report.note('Can be billed, but take no results until they have parameters', test.code);
+        report.note(
+          'Import parameters before billing these, or their samples will take no results',
+          test.code,
+        );
       }
     }
   },
