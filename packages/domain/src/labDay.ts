@@ -10,6 +10,7 @@ export type Instant = string;
 
 // India has one zone and no daylight saving, so the device's own zone is never consulted.
 const IST_OFFSET_MS = 330 * 60_000;
+const DAY_MS = 86_400_000;
 const DAY_FORMAT = 'YYYY-MM-DD';
 
 const wallClock = (at: Instant): Dayjs => dayjs.utc(Date.parse(at) + IST_OFFSET_MS);
@@ -23,14 +24,25 @@ export const instantAt = (day: Day, time: string): Instant =>
 export const shiftDay = (day: Day, count: number, unit: 'day' | 'month' | 'year' = 'day'): Day =>
   dayjs.utc(day).add(count, unit).format(DAY_FORMAT);
 
-/** Whole units from one day to another. */
-export const unitsBetween = (from: Day, to: Day, unit: 'day' | 'month' | 'year'): number =>
-  dayjs.utc(to).diff(dayjs.utc(from), unit);
+const monthCount = (day: Day): number => Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7));
+const endsMonth = (day: Day): boolean => new Date(Date.parse(day) + DAY_MS).getUTCDate() === 1;
+
+/**
+ * Whole units from one day to another. A month from the 31st is whole on a shorter month's last day.
+ * Every row of a list shows an age, and Day.js's `diff` took a tenth of a list's time.
+ */
+export function unitsBetween(from: Day, to: Day, unit: 'day' | 'month' | 'year'): number {
+  if (to < from) return 0 - unitsBetween(to, from, unit);
+  if (unit === 'day') return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+  const lastIsWhole = to.slice(8) >= from.slice(8) || endsMonth(to);
+  const months = monthCount(to) - monthCount(from) - (lastIsWhole ? 0 : 1);
+  return unit === 'month' ? months : Math.floor(months / 12);
+}
 
 /** The April to March year, as "26-27". */
 export function financialYear(day: Day): string {
-  const start = shiftDay(day, -3, 'month');
-  return `${start.slice(2, 4)}-${shiftDay(start, 1, 'year').slice(2, 4)}`;
+  const start = Number(day.slice(0, 4)) - (day.slice(5) < '04-01' ? 1 : 0);
+  return [start, start + 1].map((year) => String(year).slice(-2)).join('-');
 }
 
 export const formatDay = (day: Day, pattern = 'D MMM YYYY'): string =>
