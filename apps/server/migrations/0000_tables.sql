@@ -492,7 +492,7 @@ ALTER TABLE "tests" ADD CONSTRAINT "tests_item_fk" FOREIGN KEY ("lab_id","id") R
 ALTER TABLE "report_events" ADD CONSTRAINT "report_events_bill_fk" FOREIGN KEY ("lab_id","bill_id") REFERENCES "public"."bills"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "report_events" ADD CONSTRAINT "report_events_user_fk" FOREIGN KEY ("lab_id","user_id") REFERENCES "public"."users"("lab_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "audit_log_record" ON "audit_log" USING btree ("lab_id","record_id");--> statement-breakpoint
-CREATE INDEX "bills_by_day" ON "bills" USING btree ("lab_id","branch_id","day","id");--> statement-breakpoint
+CREATE INDEX "bills_by_day" ON "bills" USING btree ("lab_id","branch_id","day","id","patient_id","cancelled_at","net","due","test_count","result_stage");--> statement-breakpoint
 CREATE INDEX "bills_by_patient" ON "bills" USING btree ("lab_id","patient_id","day","branch_id","id");--> statement-breakpoint
 CREATE INDEX "bills_due" ON "bills" USING btree ("lab_id","branch_id","day","id","status") WHERE due > 0;--> statement-breakpoint
 CREATE INDEX "bills_with_advance" ON "bills" USING btree ("lab_id","payer_id","branch_id") WHERE advance > 0;--> statement-breakpoint

@@ -18,10 +18,9 @@ import {
   line,
   money,
   page,
-  pageQuery,
   paymentMode,
   requiredLine,
-  searchText,
+  searchQuery,
   version,
   writeBody,
 } from './fields';
@@ -171,12 +170,11 @@ export const billEndpoints = {
     query: z
       .object({
         branchId: id,
-        q: searchText,
         from: day.optional(),
         to: day.optional(),
         /** `due` is unpaid and partial together. */
         status: z.enum([...BILL_STATUSES, 'due']).optional(),
-        ...pageQuery,
+        ...searchQuery,
       })
       .check(forwardRange),
     reply: page(billSummary),

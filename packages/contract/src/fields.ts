@@ -9,6 +9,7 @@ export const LIMITS = {
   bodyBytes: 1024 * 1024,
   uploadBytes: 16 * 1024 * 1024,
   pageSize: 50,
+  searchPageSize: 20,
   maxPageSize: 200,
   nameLength: 120,
   noteLength: 500,
@@ -74,6 +75,16 @@ export const pageQuery = {
   cursor: z.string().max(400).optional(),
   limit: z.coerce.number<number>().int().min(1).max(LIMITS.maxPageSize).default(LIMITS.pageSize),
 };
+
+/** For a list that can be searched. Without a `limit`, a search gets the shorter page. */
+export const searchQuery = {
+  q: searchText,
+  ...pageQuery,
+  limit: pageQuery.limit.unwrap().optional(),
+};
+
+export const pageSizeOf = ({ q, limit }: { q?: string; limit?: number }): number =>
+  limit ?? (q ? LIMITS.searchPageSize : LIMITS.pageSize);
 
 export const page = <Item extends z.ZodType>(
   item: Item,

@@ -64,7 +64,11 @@ export const patientEndpoints = {
     path: '/patients',
     summary: 'Find patients by name or phone, the most recently registered first',
     access: ['viewBills'],
-    query: z.object({ q: searchText, ...pageQuery, limit: pageQuery.limit.unwrap().default(20) }),
+    query: z.object({
+      q: searchText,
+      ...pageQuery,
+      limit: pageQuery.limit.unwrap().default(LIMITS.searchPageSize),
+    }),
     reply: page(knownPatient),
   },
   getPatient: {

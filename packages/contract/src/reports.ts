@@ -11,7 +11,7 @@ import {
   page,
   pageQuery,
   queryFlag,
-  searchText,
+  searchQuery,
   version,
   writeBody,
 } from './fields';
@@ -80,11 +80,10 @@ export const reportEndpoints = {
     query: z
       .object({
         branchId: id,
-        q: searchText,
         stage: z.enum(REPORT_STAGES).optional(),
         from: day.optional(),
         to: day.optional(),
-        ...pageQuery,
+        ...searchQuery,
       })
       .check(forwardRange),
     reply: page(listedReport),

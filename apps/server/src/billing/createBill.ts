@@ -12,18 +12,22 @@ import {
 } from '@pathlab/domain';
 import { eq } from 'drizzle-orm';
 import { NIL } from 'uuid';
+import { inserter } from '../db/inserter';
 import { found, takeNumbers } from '../db/queries';
 import { billLines, bills, clients, patients } from '../db/schema';
 import { newId } from '../db/schema/columns';
 import { allowed, refusalError, type Context } from '../http/context';
 import type { Handlers, Parsed } from '../http/handler';
 import { addPatient } from '../patients/patients';
-import { createSamples } from '../results/billSamples';
+import { planTubes, storeTubes } from '../results/newTubes';
 import { takeAdvance } from './advances';
 import { lockPayer } from './locks';
 import { chosenLines } from './rates';
 import { checkReceipts } from './receiptChecks';
 import { asReceipt, insertMovements, paidBy, postAndLoad } from './recordMoney';
+
+const insertBills = inserter(bills);
+const insertLines = inserter(billLines);
 
 async function requireBillable(
   { tx }: Context,
@@ -76,13 +80,17 @@ export const createBill: Handlers['createBill'] = async (ctx, { body }) => {
     ...changedTotalQuestions(body.expectedNet, charge.net),
     ...receipts.questions,
   );
-  await checkReceipts(ctx, { payerId, day }, receipts.lines);
+  const [tubes] = await Promise.all([
+    planTubes(ctx, basket.testIds),
+    checkReceipts(ctx, { payerId, day }, receipts.lines),
+  ]);
 
+  // Other clerks wait from here to the commit, so all that can be is worked out above.
   const serial = await takeNumbers(tx, `bill/${branchId}/${financialYear(day)}`);
   // Made while the counter is held, so that ids, by which lists are sorted, follow the numbers.
   const bill = { id: newId(), number: billNumber(branchCode, day, serial), branchId, ...parties };
   const movements = [...transfersTo(bill.id), ...receipts.lines.map(asReceipt)];
-  await tx.insert(bills).values({
+  const row = {
     ...bill,
     ...charge,
     ...billBalance(charge.net, paidBy(movements)),
@@ -92,13 +100,13 @@ export const createBill: Handlers['createBill'] = async (ctx, { body }) => {
     day,
     createdAt: ctx.now,
     createdBy: ctx.caller.user.id,
-  });
+  };
+  const lines = basket.lines.map((line, position) => ({ ...line, billId: bill.id, position }));
   await Promise.all([
-    tx
-      .insert(billLines)
-      .values(basket.lines.map((line, position) => ({ ...line, billId: bill.id, position }))),
+    insertBills(tx, [row]),
+    insertLines(tx, lines),
     insertMovements(ctx, { ...bill, payerId }, movements),
-    createSamples(ctx, bill, basket.testIds),
+    storeTubes(ctx, bill, tubes),
   ]);
   return postAndLoad(ctx, { ...bill, payerId }, movements, {
     kind: 'sale',

@@ -1,3 +1,4 @@
+import { fields } from '@pathlab/contract';
 import type { BillStatus } from '@pathlab/domain';
 import { and, eq, gte, lte, sql, type SQL } from 'drizzle-orm';
 import { NEWEST_BILL_FIRST, notCancelled, olderThanCursor } from '../dashboard/period';
@@ -17,7 +18,8 @@ const STATUS_FILTERS: Record<BillStatus | 'due', SQL> = {
 };
 
 export const listBills: Handlers['listBills'] = async (ctx, { query }) => {
-  const { branchId, from, to, status, limit } = query;
+  const { branchId, from, to, status } = query;
+  const limit = fields.pageSizeOf(query);
   ctx.requireBranch(branchId);
   // Choosing the page first keeps the joins to its rows alone.
   const pageIds = ctx.tx

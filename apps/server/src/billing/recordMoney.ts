@@ -11,6 +11,7 @@ import {
 } from '@pathlab/domain';
 import { eq } from 'drizzle-orm';
 import { postVouchers } from '../books/post';
+import { inserter } from '../db/inserter';
 import { bills, payments } from '../db/schema';
 import type { Context } from '../http/context';
 import { loadBill } from './loadBill';
@@ -21,6 +22,8 @@ type PaymentInsert = typeof payments.$inferInsert;
 
 /** A payment row to be. It is on the bill in hand, today and in the caller's drawer, unless it says. */
 export type Movement = Pick<PaymentInsert, 'kind' | 'amount'> & Partial<PaymentInsert>;
+
+const insertPayments = inserter(payments);
 
 export const asReceipt = (line: CheckedLine): Movement => ({ ...line, kind: 'receipt' });
 
@@ -39,12 +42,12 @@ export async function insertMovements(
   { id: billId, branchId, payerId }: BillKey,
   movements: Movement[],
 ): Promise<void> {
-  if (movements.length === 0) return;
   const userId = ctx.caller.user.id;
   const stamp = { billId, branchId, payerId, day: ctx.today, at: ctx.now, userId };
-  await ctx.tx
-    .insert(payments)
-    .values(movements.map((movement) => ({ ...stamp, collectorId: userId, ...movement })));
+  await insertPayments(
+    ctx.tx,
+    movements.map((movement) => ({ ...stamp, collectorId: userId, ...movement })),
+  );
 }
 
 /** A transfer posts nothing: the money stays in Receivables. */

@@ -1,9 +1,12 @@
 import { financialYear, paise, voucherNumber, type Voucher } from '@pathlab/domain';
+import { inserter } from '../db/inserter';
 import { takeNumbers } from '../db/queries';
 import { ledgerEntries } from '../db/schema';
 import type { Context } from '../http/context';
 
 const NONE = paise(0);
+
+const insertEntries = inserter(ledgerEntries);
 
 /**
  * Posts vouchers to a branch's books, skipping those of no amount, and gives their numbers. It holds
@@ -29,7 +32,7 @@ export async function postVouchers(
         { ...shared, account: from, otherAccount: to, debit: NONE, credit: size },
       ];
     });
-    await ctx.tx.insert(ledgerEntries).values(entries);
+    await insertEntries(ctx.tx, entries);
     numbers.push(...ofYear.map(({ day }, index) => voucherNumber(day, first + index)));
   }
   return numbers;

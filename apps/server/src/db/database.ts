@@ -1,6 +1,7 @@
-import { DrizzleQueryError, sql } from 'drizzle-orm';
+import { DrizzleQueryError, fillPlaceholders, sql, type SQL } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
 import { drizzle, type PgRemoteDatabase, type RemoteCallback } from 'drizzle-orm/pg-proxy';
+import { setImmediate } from 'node:timers/promises';
 import { NIL, validate } from 'uuid';
 import { sqlState, type Connection, type Driver } from './driver';
 
@@ -27,10 +28,12 @@ const dialect = new PgDialect({ casing: 'snake_case' });
 
 const txOver = (send: RemoteCallback): Tx => drizzle(send, {}, () => dialect);
 const senders = new WeakMap<Tx, RemoteCallback>();
+const lastStatements = new WeakMap<Tx, Promise<unknown>>();
 
 /**
  * A statement whose SQL is built once, with `sql.placeholder` for its values. Building costs more
- * than running a small query, so this is for those on the path of every request or bill.
+ * than running a small query, so this is for those on the path of every request or bill. It is sent
+ * at once, whereas Drizzle's own queries wait to be awaited, so it runs ahead of any that follow it.
  */
 export function reusable<Rows>(
   build: (db: Tx) => { prepare(name: string): { execute(values: Values): Promise<Rows> } },
@@ -46,6 +49,23 @@ export function reusable<Rows>(
     send = undefined;
     return rows;
   };
+}
+
+/** The same for a statement written as SQL. Its rows are keyed by their columns' names. */
+export function reusableSql<Row>(statement: SQL): (tx: Tx, values: Values) => Promise<Row[]> {
+  const { sql: text, params } = dialect.sqlToQuery(statement);
+  return async (tx, values) => {
+    const reply = await senders.get(tx)?.(text, fillPlaceholders(params, values), 'execute');
+    return reply?.rows as Row[];
+  };
+}
+
+/**
+ * Lets the commit follow `reusable` statements without waiting for their reply. If one fails, the
+ * commit is a rollback and the transaction throws. Call it as the very last thing.
+ */
+export function commitBehind(tx: Tx, ...statements: unknown[]): void {
+  lastStatements.set(tx, Promise.all(statements));
 }
 
 /** Runs `work` between `begin` and a commit or a rollback. */
@@ -73,7 +93,7 @@ export async function transact<T>(
     throw error instanceof DrizzleQueryError ? error.cause : error;
   }
   open = false;
-  await connection.exec('commit');
+  await Promise.all([lastStatements.get(tx), connection.exec('commit')]);
   return value;
 }
 
@@ -85,8 +105,14 @@ export function createDatabase(driver: Driver): Database {
     return driver.withConnection((connection) => transact(connection, begin, work));
   };
 
+  // A read has nothing to commit, so its answer does not wait for the transaction to end.
   const read: Database['read'] = (labId, work) =>
-    inLab('isolation level repeatable read, read only', labId, work);
+    new Promise((resolve, reject) => {
+      inLab('isolation level repeatable read, read only', labId, async (tx) => {
+        resolve(await work(tx));
+        await setImmediate();
+      }).catch(reject);
+    });
 
   return {
     durable: driver.durable,

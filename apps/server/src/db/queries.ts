@@ -1,6 +1,6 @@
 import { apiError } from '@pathlab/contract';
 import type { Paise } from '@pathlab/domain';
-import { sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { z } from 'zod';
 import { reusable, type Tx } from './database';
 import { counters } from './schema';
@@ -27,17 +27,10 @@ export const isAnyOf = (column: SQLWrapper, values: readonly string[]): SQL =>
 export const recordsOf = (rows: object[]): SQL =>
   sql`jsonb_to_recordset(${JSON.stringify(rows)}::text::jsonb)`;
 
-/** A row of placeholders, each named after its column, for a `reusable` insert. */
-export const placeholders = <Name extends string>(...names: Name[]): Record<Name, Placeholder> =>
-  Object.fromEntries(names.map((name) => [name, sql.placeholder(name)])) as Record<
-    string,
-    Placeholder
-  >;
-
 const raiseCounter = reusable((db) =>
   db
     .insert(counters)
-    .values(placeholders('series', 'value'))
+    .values({ series: sql.placeholder('series'), value: sql.placeholder('value') })
     .onConflictDoUpdate({
       target: [counters.labId, counters.series],
       set: { value: sql`${counters.value} + excluded.value` },

@@ -1,5 +1,7 @@
 import { ApiError, endpoints, type Endpoint, type EndpointName } from '@pathlab/contract';
 import { authenticate, digest, labOfToken } from '../auth/sessions';
+import { commitBehind } from '../db/database';
+import { inserter } from '../db/inserter';
 import { auditLog } from '../db/schema';
 import { handlers } from '../handlers';
 import type { Services } from '../services';
@@ -22,6 +24,8 @@ export interface Call {
 }
 
 type Answer = string | FileReply;
+
+const insertAuditRows = inserter(auditLog);
 
 const runHandler = (name: EndpointName, context: unknown, input: CallInput): Promise<unknown> =>
   (handlers[name] as (context: unknown, input: unknown) => Promise<unknown>)(context, input);
@@ -54,16 +58,19 @@ async function runWrite(ctx: Context, { name, writeKey }: Call, input: CallInput
   const value = await runHandler(name, ctx, input);
   ctx.requireAnswers(input.body?.confirm ?? []);
   const answer = toAnswer(endpoints[name], value);
-  await Promise.all([
-    ctx.tx.insert(auditLog).values({
-      at: ctx.now,
-      userId: ctx.caller.user.id,
-      action: name,
-      recordId: Object.values(input.params ?? {})[0] ?? (value as { id?: string }).id,
-      detail: withoutReferences(detail),
-    }),
+  commitBehind(
+    ctx.tx,
+    insertAuditRows(ctx.tx, [
+      {
+        at: ctx.now,
+        userId: ctx.caller.user.id,
+        action: name,
+        recordId: Object.values(input.params ?? {})[0] ?? (value as { id?: string }).id,
+        detail: withoutReferences(detail),
+      },
+    ]),
     keyed && keepReply(ctx, keyed, answer as string),
-  ]);
+  );
   return answer;
 }
 

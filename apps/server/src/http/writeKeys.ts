@@ -1,7 +1,8 @@
 import { apiError, endpoints, type EndpointName } from '@pathlab/contract';
 import { and, eq, sql } from 'drizzle-orm';
-import { reusable } from '../db/database';
-import { found, placeholders } from '../db/queries';
+import { reusable, reusableSql } from '../db/database';
+import { inserter } from '../db/inserter';
+import { found } from '../db/queries';
 import { writes } from '../db/schema';
 import type { Context } from './context';
 
@@ -20,10 +21,10 @@ const writeByKey = reusable((db) =>
     ),
 );
 
-const insertWrite = reusable((db) =>
-  db
-    .insert(writes)
-    .values(placeholders('userId', 'key', 'endpoint', 'fingerprint', 'branchIds', 'reply')),
+const insertWrites = inserter(writes);
+
+const lockKey = reusableSql(
+  sql`select pg_advisory_xact_lock(hashtextextended(${sql.placeholder('name')}, 0))`,
 );
 
 const selectWrite = (ctx: Context, key: string): Promise<(typeof writes.$inferSelect)[]> =>
@@ -37,9 +38,10 @@ function replyIfStillAllowed(ctx: Context, write: typeof writes.$inferSelect): s
 
 /** Holds the key until the transaction ends. Gives the first reply if the write was done before. */
 export async function claimKey(ctx: Context, write: KeyedWrite): Promise<string | undefined> {
-  const lockName = `${ctx.caller.user.id} ${write.key}`;
-  await ctx.tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`);
-  const [earlier] = await selectWrite(ctx, write.key);
+  const [, [earlier]] = await Promise.all([
+    lockKey(ctx.tx, { name: `${ctx.caller.user.id} ${write.key}` }),
+    selectWrite(ctx, write.key),
+  ]);
   if (!earlier) return undefined;
   if (earlier.fingerprint !== write.fingerprint) {
     throw apiError('key_reused', 'This idempotency key was already used for a different request.');
@@ -48,12 +50,8 @@ export async function claimKey(ctx: Context, write: KeyedWrite): Promise<string 
 }
 
 export async function keepReply(ctx: Context, write: KeyedWrite, reply: string): Promise<void> {
-  await insertWrite(ctx.tx, {
-    ...write,
-    userId: ctx.caller.user.id,
-    branchIds: [...ctx.usedBranchIds],
-    reply,
-  });
+  const branchIds = [...ctx.usedBranchIds];
+  await insertWrites(ctx.tx, [{ ...write, userId: ctx.caller.user.id, branchIds, reply }]);
 }
 
 export async function findReply(ctx: Context, key: string): Promise<unknown> {

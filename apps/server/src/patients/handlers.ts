@@ -1,27 +1,38 @@
 import { fields, type KnownPatient } from '@pathlab/contract';
 import { ageInYears, birthDateOf, correctionEffects, type Day } from '@pathlab/domain';
 import { and, desc, eq, gt, sql, type SQL } from 'drizzle-orm';
+import { MAX } from 'uuid';
 import { advanceOf } from '../billing/advances';
-import { found, isAnyOf, only, readCursor, toPage } from '../db/queries';
+import { reusable } from '../db/database';
+import { found, only, readCursor, toPage } from '../db/queries';
 import { bills, patients, samples } from '../db/schema';
 import { allowed, requireVersion, type Context } from '../http/context';
 import type { Handlers } from '../http/handler';
 import { reassessPatient } from '../results/reassess';
 import { patientColumns, toPatient } from './patients';
-import { amongLatestMatches, searchFragments } from './search';
+import { AMONG_LATEST_MATCHES, searchFragments } from './search';
 
-async function knownPatients(ctx: Context, which: SQL): Promise<KnownPatient[]> {
-  const lastVisit = sql<Day | null>`(
-    select day from bills
-    where patient_id = patients.id and ${isAnyOf(sql`branch_id`, ctx.caller.user.branchIds)}
-    order by day desc limit 1)`;
-  const rows = await ctx.tx
-    .select({ ...patientColumns, lastVisit })
-    .from(patients)
-    .where(which)
-    .orderBy(desc(patients.id));
-  return rows.map((row) => toPatient(row, ctx.today));
+const lastVisit = sql<Day | null>`(
+  select day from bills
+  where patient_id = patients.id and branch_id = any(${sql.placeholder('branchIds')})
+  order by day desc limit 1)`;
+
+function knownPatients(which: SQL): (ctx: Context, values: object) => Promise<KnownPatient[]> {
+  const query = reusable((db) =>
+    db
+      .select({ ...patientColumns, lastVisit })
+      .from(patients)
+      .where(which)
+      .orderBy(desc(patients.id)),
+  );
+  return async ({ tx, caller, today }, values) => {
+    const rows = await query(tx, { ...values, branchIds: caller.user.branchIds });
+    return rows.map((row) => toPatient(row, today));
+  };
 }
+
+const latestMatches = knownPatients(AMONG_LATEST_MATCHES);
+const patientById = knownPatients(eq(patients.id, sql.placeholder('id')));
 
 async function hasVerifiedResults({ tx }: Context, patientId: string): Promise<boolean> {
   const rows = await tx
@@ -34,15 +45,15 @@ async function hasVerifiedResults({ tx }: Context, patientId: string): Promise<b
 
 export const patientHandlers = {
   async listPatients(ctx, { query: { q = '', cursor, limit } }) {
-    const beforeId = readCursor(cursor, fields.id);
-    const matches = amongLatestMatches(searchFragments(q), limit + 1, beforeId);
-    return toPage(await knownPatients(ctx, matches), limit, ({ id }) => id);
+    const beforeId = readCursor(cursor, fields.id) ?? MAX;
+    const sought = { fragments: searchFragments(q), beforeId, count: limit + 1 };
+    return toPage(await latestMatches(ctx, sought), limit, ({ id }) => id);
   },
 
   async getPatient(ctx, { params, query: { branchId } }) {
     const branchIds = branchId ? [ctx.requireBranch(branchId).id] : ctx.caller.user.branchIds;
     const [rows, advance] = await Promise.all([
-      knownPatients(ctx, eq(patients.id, params.id)),
+      patientById(ctx, params),
       advanceOf(ctx.tx, params.id, branchIds),
     ]);
     return { ...found(rows, 'patient'), advance };

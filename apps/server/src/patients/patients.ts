@@ -1,7 +1,8 @@
 import type { Patient, PatientDetails } from '@pathlab/contract';
 import { ageInYears, birthDateOf, type Day } from '@pathlab/domain';
-import { only } from '../db/queries';
+import { inserter } from '../db/inserter';
 import { patients } from '../db/schema';
+import { newId } from '../db/schema/columns';
 import { allowed, type Context } from '../http/context';
 
 export const patientColumns = {
@@ -18,13 +19,13 @@ export const toPatient = <Row extends Omit<Patient, 'ageYears'>>(
   today: Day,
 ): Row & Patient => ({ ...row, ageYears: ageInYears(row.birthDate, today) });
 
+const insertPatients = inserter(patients);
+
 /** Gives the new patient's id. */
 export async function addPatient(ctx: Context, details: PatientDetails): Promise<string> {
   const { name, sex, phone } = details;
   const birthDate = allowed(birthDateOf(details, ctx.today, 'patient.'));
-  const rows = await ctx.tx
-    .insert(patients)
-    .values({ name, sex, phone, birthDate })
-    .returning({ id: patients.id });
-  return only(rows).id;
+  const id = newId();
+  await insertPatients(ctx.tx, [{ id, name, sex, phone, birthDate }]);
+  return id;
 }

@@ -1,4 +1,4 @@
-import type { ApiReply } from '@pathlab/contract';
+import { fields, type ApiReply } from '@pathlab/contract';
 import { reportStanding } from '@pathlab/domain';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { billsMatching } from '../billing/billSearch';
@@ -41,7 +41,7 @@ export async function listReports(
   ctx.requireBranch(query.branchId);
   const { from = ALL_TIME.from, to = ALL_TIME.to, stage } = query;
   const condition = and(await billsMatching(ctx, query.q), stage && eq(STAGE, stage));
-  return pageOfReports(ctx, { ...query, from, to }, condition);
+  return pageOfReports(ctx, { ...query, from, to, limit: fields.pageSizeOf(query) }, condition);
 }
 
 export async function listPendingReports(

@@ -1,6 +1,7 @@
 import type { SampleParameter, SampleResult, SampleTest } from '@pathlab/contract';
 import { evaluateSample, isAbnormal, isVerified, type Evaluation } from '@pathlab/domain';
 import { sql } from 'drizzle-orm';
+import { reusableSql } from '../db/database';
 import { found } from '../db/queries';
 import { requireVersion, type Context } from '../http/context';
 import { loadPreviousValues, loadSamples, onBill, withId, type StoredSample } from './loadSamples';
@@ -67,11 +68,13 @@ export async function openSample(ctx: Context, id: string): Promise<StoredSample
   return sample;
 }
 
+const lockBillOf = reusableSql(sql`
+  select from bills where id = (select bill_id from samples where id = ${sql.placeholder('id')})
+  for no key update`);
+
 /** Every write to a sample holds its bill's lock, which also orders it against the bill's edits. */
 export async function lockSample(ctx: Context, id: string, version: number): Promise<StoredSample> {
-  await ctx.tx.execute(sql`
-    select from bills where id = (select bill_id from samples where id = ${id}) for no key update`);
-  const sample = await openSample(ctx, id);
+  const [, sample] = await Promise.all([lockBillOf(ctx.tx, { id }), openSample(ctx, id)]);
   requireVersion(sample, version, 'sample');
   return sample;
 }

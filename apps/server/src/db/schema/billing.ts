@@ -82,7 +82,19 @@ export const bills = pgTable(
   (t) => [
     ...labRecord(t),
     unique('bills_number').on(t.labId, t.number),
-    index('bills_by_day').on(t.labId, t.branchId, t.day, t.id),
+    // Its later columns let the dashboard and name searches read the index alone.
+    index('bills_by_day').on(
+      t.labId,
+      t.branchId,
+      t.day,
+      t.id,
+      t.patientId,
+      t.cancelledAt,
+      t.net,
+      t.due,
+      t.testCount,
+      t.resultStage,
+    ),
     index('bills_by_patient').on(t.labId, t.patientId, t.day, t.branchId, t.id),
     index('bills_due')
       .on(t.labId, t.branchId, t.day, t.id, t.status)
