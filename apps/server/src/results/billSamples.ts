@@ -54,12 +54,6 @@ export async function syncSamples(
   await ctx.tx.execute(sql`
     delete from sample_tests
     where ${isAnyOf(sql`sample_id`, idsOf(samples))} and ${isAnyOf(sql`test_id`, idsOf(removed))}`);
-  const reportChanged =
-    removed.length > 0 || widened.flatMap(({ tests }) => tests).length > current.length;
-  await storeBillStage(
-    ctx,
-    bill.id,
-    resultStageOf(settled.map(({ progress }) => progress)),
-    reportChanged,
-  );
+  const stage = resultStageOf(settled.map(({ progress }) => progress));
+  await storeBillStage(ctx, bill.id, stage, { reportChanged: true });
 }

@@ -32,7 +32,6 @@ interface TubePlan {
 
 const TEST_IDS = sql`${sql.placeholder('testIds')}::uuid[]`;
 
-/** An item with no definition, such as a home visit, needs no tube and is left out. */
 const orderedTests = reusableSql<OrderedTest>(sql`
   select t.id as "testId", (select name from catalog_items where id = t.id), t.department,
     t.specimen, t.timing, t.method, live.*

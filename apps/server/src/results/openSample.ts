@@ -4,7 +4,8 @@ import { sql } from 'drizzle-orm';
 import { reusableSql } from '../db/database';
 import { found } from '../db/queries';
 import { requireVersion, type Context } from '../http/context';
-import { loadPreviousValues, loadSamples, onBill, withId, type StoredSample } from './loadSamples';
+import { loadSamples, onBill, withId, type StoredSample } from './loadSamples';
+import { loadPreviousValues } from './previousValues';
 
 export const parametersOf = ({ tests }: StoredSample): SampleParameter[] =>
   tests.flatMap(({ parameters }) => parameters);

@@ -128,7 +128,7 @@ export async function storeBillStage(
   ctx: Context,
   billId: string,
   stage: ResultStage,
-  reportChanged: boolean,
+  { reportChanged }: { reportChanged: boolean },
 ): Promise<void> {
   await ctx.tx.execute(sql`
     update bills
@@ -148,7 +148,7 @@ export async function commitSample(
   const stage = resultStageOf([progressAcross(parametersOf(after)), ...after.siblings]);
   const [stored] = await Promise.all([
     storeSample(ctx, before, after, reason),
-    storeBillStage(ctx, after.billId, stage, reportChanged),
+    storeBillStage(ctx, after.billId, stage, { reportChanged }),
   ]);
   return stored;
 }
