@@ -12,12 +12,15 @@ import { addUser, changeUser, listUsers, readUser } from './users';
 // Loaded on use: the spreadsheet libraries are large and seldom needed.
 const transfer = (): Promise<typeof import('./transfer')> => import('./transfer');
 
-const imageId = async (
+async function imageId(
   tx: Tx,
   file: string | null,
   kind: 'letterhead' | 'signature',
-): Promise<string | null> =>
-  file === null ? null : storeImage(tx, Buffer.from(file, 'base64'), kind);
+): Promise<string | null> {
+  // So that a lab's images are converted one at a time.
+  await lockMasters(tx);
+  return file === null ? null : storeImage(tx, Buffer.from(file, 'base64'), kind);
+}
 
 export const masterHandlers = {
   getLabSettings: ({ tx }) => readLab(tx),

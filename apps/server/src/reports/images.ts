@@ -1,8 +1,11 @@
 import { LIMITS } from '@pathlab/contract';
+import { fork } from 'node:child_process';
+import { runsFromSource } from '../assets';
 import type { Tx } from '../db/database';
 import { only } from '../db/queries';
 import { files } from '../db/schema';
 import { refusalError } from '../http/context';
+import type { Conversion, Converted } from './imageConverter';
 
 const SIZES = {
   // A4 at 200 dots an inch. A banner, or a page of another shape, sits at the top of it.
@@ -12,13 +15,26 @@ const SIZES = {
 
 type ImageKind = keyof typeof SIZES;
 
+const CONVERSION_SECONDS = 30;
+
 const PNG_AND_JPEG_STARTS = ['89504e47', 'ffd8ff'];
 
 const refusal = (code: string, message: string): Error =>
   refusalError({ code, message, field: 'file' });
 
-function unreadable(): never {
-  throw refusal('image_damaged', 'This image is damaged or incomplete. Export it again.');
+function convertApart(conversion: Conversion): Promise<Converted> {
+  const program = new URL(`./imageConverter.${runsFromSource ? 'ts' : 'js'}`, import.meta.url);
+  const converter = fork(program, {
+    cwd: new URL('.', program),
+    execArgv: runsFromSource ? ['--import', 'tsx'] : [],
+    serialization: 'advanced',
+    timeout: CONVERSION_SECONDS * 1000,
+  });
+  return new Promise((resolve, reject) => {
+    converter.once('message', resolve).on('error', reject);
+    converter.once('close', () => reject(new Error('The image converter stopped')));
+    converter.send(conversion);
+  });
 }
 
 async function toJpeg(upload: Uint8Array, kind: ImageKind): Promise<Uint8Array> {
@@ -27,23 +43,16 @@ async function toJpeg(upload: Uint8Array, kind: ImageKind): Promise<Uint8Array> 
   if (!PNG_AND_JPEG_STARTS.some((magic) => start.startsWith(magic))) {
     throw refusal('image_type', `The ${kind} must be a PNG or JPEG image.`);
   }
-  // Imported here because it is large and seldom needed.
-  const { default: sharp } = await import('sharp');
-  sharp.cache(false);
-  const image = sharp(upload, { limitInputPixels: false, autoOrient: true, failOn: 'error' });
-  const { width, height } = await image.metadata().catch(unreadable);
-  if (width * height > LIMITS.imageMegapixels * 1e6) {
-    throw refusal(
-      'image_too_large',
-      `This image is ${width} × ${height} pixels. Use at most ${LIMITS.imageMegapixels} megapixels.`,
-    );
+  const mostPixels = LIMITS.imageMegapixels * 1e6;
+  const converted = await convertApart({ upload, size: SIZES[kind], mostPixels });
+  if (converted.outcome === 'done') return converted.jpeg;
+  if (converted.outcome === 'damaged') {
+    throw refusal('image_damaged', 'This image is damaged or incomplete. Export it again.');
   }
-  return image
-    .flatten({ background: 'white' })
-    .resize(SIZES[kind])
-    .jpeg({ quality: 85 })
-    .toBuffer()
-    .catch(unreadable);
+  throw refusal(
+    'image_too_large',
+    `This image is ${converted.width} × ${converted.height} pixels. Use at most ${LIMITS.imageMegapixels} megapixels.`,
+  );
 }
 
 /**
