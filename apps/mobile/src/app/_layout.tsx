@@ -4,6 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { UiProviders } from '@/components';
 import { useCover } from '@/components/account/useCover';
 import { admits, SCREENS } from '@/navigation/access';
+import { COVERING } from '@/navigation/covering';
 import { startApp } from '@/services/account/signIn';
 import { useSessionUpkeep } from '@/services/account/useSessionUpkeep';
 import { queryClient } from '@/services/reads/queryClient';
@@ -24,7 +25,10 @@ export default function RootLayout(): ReactElement | null {
   return (
     <QueryClientProvider client={queryClient}>
       <UiProviders cover={cover}>
-        <Stack screenOptions={{ headerShown: false }}>
+        <Stack
+          screenOptions={{ headerShown: false, presentation: COVERING.presentation }}
+          screenLayout={COVERING.screenLayout}
+        >
           {Object.entries(SCREENS).map(([name, access]) => (
             <Stack.Protected key={name} guard={!!roles && admits(roles, access)}>
               <Stack.Screen name={name} />

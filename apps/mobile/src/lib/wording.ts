@@ -1,5 +1,7 @@
+const COUNT = new Intl.NumberFormat('en-IN');
+
 /** "1,23,456". */
-export const formatCount = (count: number): string => count.toLocaleString('en-IN');
+export const formatCount = (count: number): string => COUNT.format(count);
 
 /** "1 bill", "1,250 bills". */
 export const countOf = (count: number, noun: string): string =>

@@ -1,4 +1,4 @@
 export { ease } from './motion';
 export { tint, type ColorName, type Palette, type Tone } from './palette';
 export * from './tokens';
-export { themedStyles, usePalette, useScheme } from './usePalette';
+export { SchemeContext, themedStyles, useInks, usePalette, useSystemScheme } from './usePalette';

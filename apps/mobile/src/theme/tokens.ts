@@ -1,4 +1,4 @@
-import { Platform, type TextStyle, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, type TextStyle } from 'react-native';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const corner = { badge: 6, card: 10, sheet: 16, round: 999 } as const;
@@ -10,12 +10,14 @@ export const CONTENT_WIDTH = 720;
 export const DISABLED_OPACITY = 0.45;
 
 /** The page's one column: the full width of a phone, centred in a wide window. */
-export const column: ViewStyle = {
-  width: '100%',
-  maxWidth: CONTENT_WIDTH,
-  alignSelf: 'center',
-  paddingHorizontal: GUTTER,
-};
+export const { column } = StyleSheet.create({
+  column: {
+    width: '100%',
+    maxWidth: CONTENT_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: GUTTER,
+  },
+});
 
 // Phones fall back to the system font for Indian scripts by themselves; a browser must be told.
 const family = (name: string): string =>

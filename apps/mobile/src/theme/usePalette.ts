@@ -1,21 +1,22 @@
-import { Appearance, StyleSheet } from 'react-native';
+import { createContext, use } from 'react';
+import { Appearance, StyleSheet, type TextStyle } from 'react-native';
 import { create } from 'zustand';
-import { palettes, type Palette } from './palette';
+import { palettes, type ColorName, type Palette } from './palette';
+
+type Scheme = keyof typeof palettes;
+
+const schemeOf = (setting: unknown): Scheme => (setting === 'dark' ? 'dark' : 'light');
 
 // Read once and shared. In a browser, reading the scheme while it changes swallows the change
 // event, so components that each read it could end up half light and half dark.
-const useSystem = create(() => ({ dark: Appearance.getColorScheme() === 'dark' }));
-Appearance.addChangeListener(({ colorScheme }) =>
-  useSystem.setState({ dark: colorScheme === 'dark' }),
-);
+export const useSystemScheme = create(() => schemeOf(Appearance.getColorScheme()));
+Appearance.addChangeListener(({ colorScheme }) => useSystemScheme.setState(schemeOf(colorScheme)));
 
-/** Follows the system's light or dark setting. */
-export function useScheme(): keyof typeof palettes {
-  return useSystem(({ dark }) => (dark ? 'dark' : 'light'));
-}
+/** Nearly every component needs the scheme, and a context costs far less than a subscription. */
+export const SchemeContext = createContext(useSystemScheme.getState());
 
 export function usePalette(): Palette {
-  return palettes[useScheme()];
+  return palettes[use(SchemeContext)];
 }
 
 /** Builds a file's styles once for each scheme, and returns a hook that picks the current set. */
@@ -27,6 +28,15 @@ export function themedStyles<T extends StyleSheet.NamedStyles<T>>(
     dark: StyleSheet.create(build(palettes.dark)),
   };
   return function useStyles() {
-    return sheets[useScheme()];
+    return sheets[use(SchemeContext)];
   };
 }
+
+/** A text style for each colour. */
+export const useInks = themedStyles(
+  (palette) =>
+    Object.fromEntries(Object.entries(palette).map(([name, color]) => [name, { color }])) as Record<
+      ColorName,
+      TextStyle
+    >,
+);

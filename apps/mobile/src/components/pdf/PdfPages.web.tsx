@@ -2,12 +2,14 @@ import type { PDFPageProxy } from 'pdfjs-dist';
 import {
   useEffect,
   useEffectEvent,
+  useLayoutEffect,
   useRef,
   useState,
   type CSSProperties,
   type ReactElement,
 } from 'react';
 import { LoadingState } from '@/components';
+import { firstPageOf, keepFirstPage } from '@/services/pdfs/firstPages.web';
 import type { Pdf } from '@/services/pdfs/pdf';
 import { drawPage, openPdf, pagesOf, textOf } from '@/services/pdfs/pdfjs.web';
 import { space } from '@/theme';
@@ -18,13 +20,31 @@ const MAX_CANVAS_WIDTH = 2000;
 // Drawn finer than a plain screen shows, so that the browser's own pinch zoom stays sharp.
 const MIN_PIXEL_RATIO = 2;
 
-function Page({ page, zoom, onError }: { page: PDFPageProxy } & Omit<PdfPagesProps, 'pdf'>) {
+function copyOf(drawn: HTMLCanvasElement): HTMLCanvasElement {
+  const copy = drawn.cloneNode() as HTMLCanvasElement;
+  copy.getContext('2d')?.drawImage(drawn, 0, 0);
+  return copy;
+}
+
+interface PageProps extends PdfPagesProps {
+  /** Absent while the file is still being opened. */
+  page: PDFPageProxy | undefined;
+  isFirst: boolean;
+}
+
+function Page({ pdf, page, isFirst, zoom, onError }: PageProps): ReactElement {
   const holder = useRef<HTMLDivElement>(null);
-  const [near, setNear] = useState(false);
+  const [near, setNear] = useState(isFirst);
   const [text, setText] = useState('');
   const fail = useEffectEvent(onError);
 
+  useLayoutEffect(() => {
+    const drawn = isFirst && firstPageOf(pdf);
+    holder.current?.replaceChildren(...(drawn ? [copyOf(drawn)] : []));
+  }, [pdf, isFirst]);
+
   useEffect(() => {
+    if (!page) return;
     textOf(page).then(setText, () => undefined);
     const sheet = holder.current as HTMLDivElement;
     const observer = new IntersectionObserver((seen) => setNear(!!seen.at(-1)?.isIntersecting), {
@@ -39,17 +59,20 @@ function Page({ page, zoom, onError }: { page: PDFPageProxy } & Omit<PdfPagesPro
   useEffect(() => {
     const sheet = holder.current as HTMLDivElement;
     if (!near) return sheet.replaceChildren();
+    if (!page) return;
     let current = true;
     const pixels = sheet.clientWidth * Math.max(devicePixelRatio, MIN_PIXEL_RATIO);
     drawPage(page, Math.min(pixels, MAX_CANVAS_WIDTH)).then(
       (canvas) => {
         canvas.style.cssText = 'display: block; width: 100%; height: 100%';
-        if (current) sheet.replaceChildren(canvas);
+        if (!current) return;
+        sheet.replaceChildren(canvas);
+        if (isFirst && zoom === 1) keepFirstPage(pdf, canvas);
       },
       () => current && fail(),
     );
     return () => void (current = false);
-  }, [page, near, zoom]);
+  }, [pdf, page, isFirst, near, zoom]);
 
   return (
     <div style={styles.page}>
@@ -76,12 +99,13 @@ export function PdfPages({ pdf, zoom, onError }: PdfPagesProps): ReactElement {
     };
   }, [pdf]);
 
-  if (shown?.pdf !== pdf) return <LoadingState />;
+  const pages = shown?.pdf === pdf ? shown.pages : firstPageOf(pdf) && [undefined];
+  if (!pages) return <LoadingState />;
   return (
     <div role="document" aria-label={pdf.fileName} tabIndex={0} style={styles.scroller}>
       <div style={{ ...styles.pages, width: `${zoom * 100}%`, maxWidth: MAX_PAGE_WIDTH * zoom }}>
-        {shown.pages.map((page) => (
-          <Page key={page.pageNumber} {...{ page, zoom, onError }} />
+        {pages.map((page, index) => (
+          <Page key={index} isFirst={index === 0} {...{ pdf, page, zoom, onError }} />
         ))}
       </div>
     </div>

@@ -3,16 +3,12 @@ import { View } from 'react-native';
 import { FailedState, type IconButtonProps } from '@/components';
 import { ReadFallback } from '@/components/data';
 import type { Read } from '@/services';
-import type { Pdf } from '@/services/pdfs/pdf';
+import { sameBytes, type Pdf } from '@/services/pdfs/pdf';
 import { themedStyles } from '@/theme';
 import { PdfPages } from './PdfPages';
 
 /** Brings an A4 page's print to about the size of the app's own text. */
 const READING_ZOOM = 2;
-
-const sameBytes = (one: Uint8Array, other: Uint8Array): boolean =>
-  one === other ||
-  (one.length === other.length && one.every((byte, index) => byte === other[index]));
 
 /** The zoom, and the header button that changes it. */
 export function useZoom(): [zoom: number, button: IconButtonProps] {
@@ -28,7 +24,7 @@ function Document({ latest, zoom }: { latest: Pdf; zoom: number }): ReactElement
   const [pdf, setPdf] = useState(latest);
   const [failed, setFailed] = useState<Pdf>();
   // A reload that brings the same file must not lose the reader's place.
-  if (!sameBytes(pdf.bytes, latest.bytes)) setPdf(latest);
+  if (!sameBytes(pdf, latest)) setPdf(latest);
 
   if (failed === pdf) {
     return (

@@ -1,10 +1,10 @@
 import type { Sample, SampleParameter, SampleTest } from '@pathlab/contract';
 import { describePatient, labDay } from '@pathlab/domain';
-
-import { useDeferredValue, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { EmptyState, Screen, showToast } from '@/components';
 import { DraftNotice, ReadNotice } from '@/components/data';
+import { useRowLimit } from '@/lib/useRowLimit';
 import { useAction, useBranchLabel, useFormStatus, type Read } from '@/services';
 import { holdsInput, parametersOf, refusalsOf, toRequestBody } from './draft';
 import { BenchContext, createCursor, stopTyping } from './form/bench';
@@ -19,8 +19,8 @@ import { VerifySheet } from './sheets/VerifySheet';
 import { useHeldSample } from './useHeldSample';
 import { joinParts } from './wording';
 
-/** About a screenful. These are drawn at once, and the rest of a long form just after. */
-const FIRST_ROWS = 8;
+/** The header, a test's heading and the footer. */
+const AROUND_ROWS = 220;
 
 interface Props {
   read: Read<Sample>;
@@ -34,7 +34,7 @@ export function ResultEntry({ read, latest, fresh }: Props): ReactElement {
   const [parameter, setParameter] = useState<SampleParameter | null>(null);
   const [test, setTest] = useState<SampleTest | null>(null);
   const [worked, setWorked] = useState(false);
-  const rowsDrawn = useDeferredValue(Infinity, FIRST_ROWS);
+  const rowsDrawn = useRowLimit(AROUND_ROWS);
 
   const done = (message: string): void => {
     setWorked(true);

@@ -14,7 +14,7 @@ import { Keyboard } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { usePalette, useScheme } from '@/theme';
+import { SchemeContext, usePalette, useSystemScheme } from '@/theme';
 import { Layer } from './overlays/Layer';
 import { APP_LAYER, CoverContext } from './overlays/layers';
 import { declineAll } from './overlays/questions';
@@ -41,9 +41,17 @@ interface Props {
 }
 
 /** Everything that the primitives need above them. Holds the splash until the fonts are ready. */
-export function UiProviders({ cover, children }: Props): ReactElement | null {
+export function UiProviders(props: Props): ReactElement {
+  return (
+    <SchemeContext value={useSystemScheme()}>
+      <Themed {...props} />
+    </SchemeContext>
+  );
+}
+
+function Themed({ cover, children }: Props): ReactElement | null {
   const palette = usePalette();
-  const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const base = useSystemScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const [fontsLoaded, fontError] = useFonts(FONTS);
   // The system's own font is better than no app.
   const ready = fontsLoaded || fontError !== null;

@@ -137,10 +137,12 @@ export const useAction = <Name extends EndpointName>(
   options: ActionOptions<Name>,
 ): Form<Name, object> => useForm({ ...options, initial: {} });
 
+const whole = (values: unknown): unknown => values;
+
 /** Redraws only when the selected part changes. A new object or array is compared one level deep. */
 export function useFormValue<Values, Part = Values>(
   form: FormValues<Values>,
-  select: (values: Values) => Part = (values) => values as unknown as Part,
+  select: (values: Values) => Part = whole as (values: Values) => Part,
 ): Part {
   return useDrafts(
     useShallow((drafts) => select((drafts[form.id]?.values as Values | undefined) ?? form.initial)),

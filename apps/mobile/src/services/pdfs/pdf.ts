@@ -6,4 +6,11 @@ export type Pdf = Pick<DownloadedFile, 'bytes' | 'fileName'>;
 /** Each way for a PDF to leave the app. A user who backs out of one has met no error. */
 export type PdfExits = Record<ReportEventKind, (pdf: Pdf) => Promise<void>>;
 
+export function sameBytes({ bytes: one }: Pdf, { bytes: other }: Pdf): boolean {
+  if (one === other) return true;
+  if (one.length !== other.length) return false;
+  for (let at = 0; at < one.length; at++) if (one[at] !== other[at]) return false;
+  return true;
+}
+
 export const PDF_TYPE = 'application/pdf';

@@ -7,13 +7,10 @@ import type {
   Endpoints,
 } from '@pathlab/contract';
 import { hashKey, useInfiniteQuery, useQuery, type QueryKey } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
-import { useLock } from '@/stores/lock';
 import { callApi } from '../api';
 import { loadOverCopy, type ReadKey } from './queryClient';
-
-const REFRESH_MS = 30_000;
+import { useReloadWhileShowing } from './showing';
 
 type NameWhere<Shape> = {
   [Name in EndpointName]: Endpoints[Name] extends Shape ? Name : never;
@@ -55,12 +52,6 @@ interface Options {
   enabled?: boolean;
 }
 
-/** Whether the user can see this screen: it is on top, and the app is not locked. */
-export function useScreenShowing(): boolean {
-  const focused = useIsFocused();
-  return useLock((lock) => focused && !lock.locked);
-}
-
 function withoutSearch(key: QueryKey): string {
   const [name, request] = key as readonly [string, { query?: object }];
   return hashKey([name, { ...request, query: { ...request.query, q: undefined } }]);
@@ -72,7 +63,8 @@ const previousSearch =
   <Data>(data: Data | undefined, query?: { queryKey: QueryKey }): Data | undefined =>
     query && withoutSearch(query.queryKey) === withoutSearch(key) ? data : undefined;
 
-function toRead<Data>(query: {
+/** The same object until one of its parts changes, so that what is drawn from it can be kept. */
+function useAsRead<Data>(query: {
   data: Data | undefined;
   error: ApiError | null;
   dataUpdatedAt: number;
@@ -80,7 +72,10 @@ function toRead<Data>(query: {
   refetch: () => Promise<unknown>;
 }): Read<Data> {
   const { data, error, dataUpdatedAt: updatedAt, isPlaceholderData: isPrevious, refetch } = query;
-  return { data, error, updatedAt, isPrevious, refresh: () => refetch() };
+  return useMemo(
+    () => ({ data, error, updatedAt, isPrevious, refresh: () => refetch() }),
+    [data, error, updatedAt, isPrevious, refetch],
+  );
 }
 
 /** A record or an unpaged list: stored data at once, then refreshed while its screen is showing. */
@@ -93,11 +88,10 @@ export function useRead<Name extends RecordName>(
   const query = useQuery<unknown>({
     queryKey,
     queryFn: () => loadOverCopy(queryKey, () => callApi(name, request)),
-    enabled: useScreenShowing() && enabled,
-    refetchInterval: REFRESH_MS,
+    enabled: useReloadWhileShowing(queryKey, { enabled, polled: true }),
     placeholderData: enabled ? previousSearch(queryKey) : undefined,
   });
-  return toRead(query) as Read<ApiReply<Name>>;
+  return useAsRead(query) as Read<ApiReply<Name>>;
 }
 
 /** A paged list. `data` is its first page, which carries any totals. */
@@ -115,15 +109,15 @@ export function useList<Name extends ListName>(
       loadOverCopy(queryKey, () => loadPage(pageParam || undefined)) as Promise<Page<ItemOf<Name>>>,
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
-    enabled: useScreenShowing() && enabled,
-    refetchInterval: REFRESH_MS,
+    enabled: useReloadWhileShowing(queryKey, { enabled, polled: true }),
     placeholderData: enabled ? previousSearch(queryKey) : undefined,
   });
   const { hasNextPage, isPlaceholderData, isFetchingNextPage, fetchNextPage } = query;
   const pages = query.data?.pages;
   const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
+  const read = useAsRead(query);
   return {
-    ...toRead(query),
+    ...read,
     data: pages?.[0] as ApiReply<Name> | undefined,
     items,
     hasMore: hasNextPage,
@@ -145,11 +139,11 @@ export function useFile<Name extends FileName>(
     const { headers, ...file } = (await callApi(name, request)) as DownloadedFile;
     return { ...file, headers: Object.fromEntries(headers.entries()) };
   };
-  return toRead(
+  return useAsRead(
     useQuery({
       queryKey,
       queryFn: () => loadOverCopy(queryKey, download),
-      enabled: useScreenShowing() && enabled,
+      enabled: useReloadWhileShowing(queryKey, { enabled, polled: false }),
     }),
   );
 }

@@ -6,9 +6,10 @@ import {
   type BillLine,
   type ItemKind,
 } from '@pathlab/domain';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow, EmptyState, SectionLabel, Text } from '@/components';
+import { useRowLimit } from '@/lib/useRowLimit';
 import { space } from '@/theme';
 import { ItemRow } from './ItemRow';
 import { ItemTiles } from './ItemTiles';
@@ -18,6 +19,8 @@ import { hasItem, repriced } from './quote';
 const TILES = 6;
 /** A catalogue can hold thousands. Past this many, searching is quicker than scrolling. */
 const ROWS = 60;
+/** The header with its search, the shelves and the footer. */
+const AROUND_ROWS = 300;
 
 type Shelf = ItemKind | 'all' | 'chosen';
 
@@ -31,7 +34,11 @@ interface Props {
 }
 
 /** The catalogue as things to tick: the often-billed first, then everything. */
-export function ItemPicker({ catalog, search, chosen, reviewing, onToggle }: Props): ReactElement {
+export function ItemPicker(props: Props): ReactElement {
+  const { catalog, chosen, reviewing, onToggle } = props;
+  // The letter shows first, and the rows that match it just after.
+  const search = useDeferredValue(props.search);
+  const rowLimit = useRowLimit(AROUND_ROWS);
   const [shelf, setShelf] = useState<Shelf>(reviewing ? 'chosen' : 'all');
   const searching = search.trim() !== '';
   const isChosen = ({ id }: PricedItem): boolean => hasItem(chosen, id);
@@ -39,12 +46,13 @@ export function ItemPicker({ catalog, search, chosen, reviewing, onToggle }: Pro
   // In name order, so that a tile keeps its place under the thumb as the counts change.
   const oftenIds = catalog.oftenBilledIds.slice(0, TILES);
   const often = catalog.items.filter(({ id }) => oftenIds.includes(id));
-  const onShelf = catalog.items.filter(({ kind }) => shelf === 'all' || kind === shelf);
-  const listed = searching ? findItems(catalog.items, search) : onShelf;
+  // Kept from one tick to the next, so that only the ticked row is redrawn.
+  const listed = useMemo(() => {
+    const onShelf = catalog.items.filter(({ kind }) => shelf === 'all' || kind === shelf);
+    return (searching ? findItems(catalog.items, search) : onShelf).map(lineOfItem);
+  }, [catalog.items, shelf, searching, search]);
   const rows =
-    shelf === 'chosen' && !searching
-      ? repriced(chosen, catalog.items)
-      : listed.slice(0, ROWS).map(lineOfItem);
+    shelf === 'chosen' && !searching ? repriced(chosen, catalog.items) : listed.slice(0, ROWS);
   const shelves: [Shelf, string][] = [
     ['all', 'All'],
     ['chosen', `Chosen (${chosen.length})`],
@@ -78,7 +86,7 @@ export function ItemPicker({ catalog, search, chosen, reviewing, onToggle }: Pro
             ))}
           </ChipRow>
         )}
-        {rows.map((line) => (
+        {rows.slice(0, rowLimit).map((line) => (
           <ItemRow key={line.itemId} {...{ line, chosen, onToggle }} />
         ))}
       </View>

@@ -14,11 +14,12 @@ interface Props {
 }
 
 /** An item to tick. One that a chosen panel or package holds says so in place of its price. */
-export function ItemRow({ line, chosen, onToggle, ...row }: Props): ReactElement {
+export function ItemRow({ line, chosen, onToggle, trailing, last }: Props): ReactElement {
   const cover = coveringLine(line, chosen);
   return (
     <ListRow
-      {...row}
+      trailing={trailing}
+      last={last}
       title={line.name}
       subtitle={cover ? describeCover(cover) : describeItem(line)}
       value={cover ? 'Included' : formatRupees(line.price)}

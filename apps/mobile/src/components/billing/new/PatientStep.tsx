@@ -7,8 +7,12 @@ import { usePatientsOnPhone } from '@/components/patients/knownPatients';
 import { PatientFields } from '@/components/patients/PatientFields';
 import { PatientRow } from '@/components/patients/PatientRow';
 import { patientFromSearch, type TypedPatient } from '@/components/patients/typedPatient';
+import { useRowLimit } from '@/lib/useRowLimit';
 import { useSettled } from '@/lib/useSettled';
 import { useRead, type FormStatus } from '@/services';
+
+/** The header with its search, New patient, and the footer. */
+const AROUND_ROWS = 370;
 
 interface Props {
   errors: FormStatus['errors'];
@@ -86,11 +90,12 @@ export function AddPatient(props: Props & { patient: TypedPatient }): ReactEleme
 function PatientList(
   props: Pick<Props, 'onPick'> & { title: string; patients: readonly KnownPatient[] },
 ): ReactElement | null {
+  const rowLimit = useRowLimit(AROUND_ROWS);
   if (props.patients.length === 0) return null;
   return (
     <View>
       <SectionLabel>{props.title}</SectionLabel>
-      {props.patients.map((patient) => (
+      {props.patients.slice(0, rowLimit).map((patient) => (
         <PatientRow key={patient.id} patient={patient} onPress={() => props.onPick(patient)} />
       ))}
     </View>

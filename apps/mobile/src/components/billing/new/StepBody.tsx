@@ -1,4 +1,4 @@
-import { paise } from '@pathlab/domain';
+import { paise, type BillLine } from '@pathlab/domain';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components';
 import { Loaded } from '@/components/data';
@@ -18,6 +18,8 @@ export function StepBody({ flow, search }: { flow: NewBillFlow; search: string }
   const { form, bill, catalog, quote } = flow;
   const { basket, charge, discounted } = quote;
   const { errors } = useFormStatus(form);
+  const toggle = (line: BillLine): void =>
+    form.set(({ chosen }) => ({ chosen: toggled(chosen, line) }));
 
   switch (bill.step) {
     case 'Patient': {
@@ -57,7 +59,7 @@ export function StepBody({ flow, search }: { flow: NewBillFlow; search: string }
               search={search}
               chosen={bill.chosen}
               reviewing={!!errors?.itemIds && bill.chosen.length > 0}
-              onToggle={(line) => form.set(({ chosen }) => ({ chosen: toggled(chosen, line) }))}
+              onToggle={toggle}
             />
           )}
         </Loaded>

@@ -11,7 +11,7 @@ import { memo, useId, useState, type ReactElement } from 'react';
 import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 import { Badge, FieldError, Icon, Row, SwitchRow, Text, Touchable } from '@/components';
 import { useToday } from '@/services';
-import { space, themedStyles } from '@/theme';
+import { space, themedStyles, TOUCH_TARGET } from '@/theme';
 import { valuePath } from '../draft';
 import { FlagBadge } from '../FlagBadge';
 import { joinParts } from '../wording';
@@ -27,6 +27,12 @@ const NARROW_FONT_SCALE = 1.3;
 
 // On each keystroke Chromium's autofill reads the field's whole form, so each has one of its own.
 const OWN_FORM = Platform.OS === 'web' ? 'form' : undefined;
+// A browser would otherwise go through every row of a long form to paint one keystroke.
+const skippedOffScreen: object | false = Platform.OS === 'web' && {
+  contentVisibility: 'auto',
+  containIntrinsicHeight: `auto ${TOUCH_TARGET}px`,
+  overflowClipMargin: `${space.xs}px`,
+};
 
 interface Props {
   parameter: SampleParameter;
@@ -80,7 +86,6 @@ export const ParameterRow = memo(function ParameterRow({ parameter, onOptions }:
             <Text variant="note" color="secondary" tabular style={styles.name}>
               {joinParts(
                 refText && refText !== NO_RANGE ? `Ref: ${refText}` : refText,
-
                 parameter.optional && 'Optional',
               )}
             </Text>
@@ -165,6 +170,7 @@ function Provenance({ parameter: { previous, result } }: Pick<Props, 'parameter'
 
 const useStyles = themedStyles((palette) => ({
   row: {
+    ...skippedOffScreen,
     gap: space.xs,
     paddingVertical: 10,
     borderTopColor: palette.hairline,

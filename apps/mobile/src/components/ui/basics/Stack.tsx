@@ -13,16 +13,15 @@ interface RowProps extends ColumnProps {
 }
 
 export function Column({ gap = 'md', style, ...rest }: ColumnProps): ReactElement {
-  return <View {...rest} style={[{ gap: space[gap] }, style]} />;
+  return <View {...rest} style={[gaps[gap], style]} />;
 }
 
 export function Row({ gap = 'sm', wrap, spread, style, ...rest }: RowProps): ReactElement {
   const styles = useStyles();
   return (
-    <Column
+    <View
       {...rest}
-      gap={gap}
-      style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]}
+      style={[gaps[gap], styles.row, wrap && styles.wrap, spread && styles.spread, style]}
     />
   );
 }
@@ -30,6 +29,10 @@ export function Row({ gap = 'sm', wrap, spread, style, ...rest }: RowProps): Rea
 export function Divider(): ReactElement {
   return <View style={useStyles().divider} />;
 }
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
 
 const useStyles = themedStyles((palette) => ({
   row: { flexDirection: 'row', alignItems: 'center' },

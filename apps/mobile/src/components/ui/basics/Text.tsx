@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
-import { typeScale, typeface, usePalette, type ColorName } from '@/theme';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { typeScale, typeface, useInks, type ColorName } from '@/theme';
 
 interface Props extends TextProps {
   variant?: keyof typeof typeScale;
@@ -20,19 +20,31 @@ export function Text({
   style,
   ...rest
 }: Props): ReactElement {
-  const palette = usePalette();
+  const inks = useInks();
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       {...rest}
       style={[
-        typeScale[variant],
-        { color: palette[color] },
-        weight && { fontFamily: typeface[weight] },
-        align && { textAlign: align },
-        tabular && { fontVariant: ['tabular-nums'] },
+        variants[variant],
+        inks[color],
+        weight && styles[weight],
+        align && styles[align],
+        tabular && styles.tabular,
         style,
       ]}
     />
   );
 }
+
+// In a browser these become classes once, where a plain object is converted on every draw.
+const variants = StyleSheet.create(typeScale);
+const styles = StyleSheet.create({
+  regular: { fontFamily: typeface.regular },
+  medium: { fontFamily: typeface.medium },
+  semibold: { fontFamily: typeface.semibold },
+  bold: { fontFamily: typeface.bold },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});

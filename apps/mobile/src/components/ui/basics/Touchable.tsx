@@ -19,7 +19,6 @@ interface Props extends Omit<PressableProps, 'style' | 'children'> {
 
 /** Whatever can be tapped: a button unless `role` says otherwise, washed faintly while pressed. */
 export function Touchable({ style, face, children, ...rest }: Props): ReactElement {
-  const { wash } = usePalette();
   const dimmed = rest.disabled && !rest['aria-busy'];
   // In a browser, Pressable takes the space bar only for buttons, and not for radios or checkboxes.
   const spaceBar = Platform.OS === 'web' &&
@@ -38,17 +37,21 @@ export function Touchable({ style, face, children, ...rest }: Props): ReactEleme
       style={[styles.target, dimmed && styles.dimmed, style]}
     >
       {({ pressed }) => {
-        const { borderRadius } = StyleSheet.flatten([style, face]);
         const content = (
           <>
             {children}
-            {pressed && <View style={[styles.wash, { backgroundColor: wash, borderRadius }]} />}
+            {pressed && <Wash shape={[style, face]} />}
           </>
         );
         return face ? <View style={face}>{content}</View> : content;
       }}
     </Pressable>
   );
+}
+
+function Wash({ shape }: { shape: StyleProp<ViewStyle> }): ReactElement {
+  const { borderRadius } = StyleSheet.flatten(shape);
+  return <View style={[styles.wash, { backgroundColor: usePalette().wash, borderRadius }]} />;
 }
 
 const styles = StyleSheet.create({

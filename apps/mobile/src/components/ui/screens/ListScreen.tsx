@@ -14,6 +14,9 @@ const AnimatedList = Animated.createAnimatedComponent(FlashList) as unknown as t
 // In a browser any scroll counts as a drag, so new results would blur the search field.
 const DISMISS_KEYBOARD = Platform.OS === 'web' ? 'none' : 'on-drag';
 
+// FlashList would otherwise fill the first screenful two rows at a time, with a layout for each.
+const FIRST_DRAW = { initialDrawBatchSize: 12 };
+
 interface Props<T> extends FrameProps {
   items: readonly T[];
   keyOf: (item: T) => string;
@@ -73,6 +76,7 @@ export function ListScreen<T>({
           renderItem={renderRow}
           onEndReached={onEndReached}
           onEndReachedThreshold={1}
+          overrideProps={FIRST_DRAW}
           tabIndex={SCROLLER_TAB_INDEX}
           onScroll={onScroll}
           scrollEventThrottle={16}
