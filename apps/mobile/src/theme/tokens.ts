@@ -1,4 +1,4 @@
-import { Platform, StyleSheet, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const corner = { badge: 6, card: 10, sheet: 16, round: 999 } as const;
@@ -10,7 +10,7 @@ export const CONTENT_WIDTH = 720;
 export const DISABLED_OPACITY = 0.45;
 
 /** The page's one column: the full width of a phone, centred in a wide window. */
-export const { column } = StyleSheet.create({
+export const { column } = StyleSheet.create<{ column: ViewStyle }>({
   column: {
     width: '100%',
     maxWidth: CONTENT_WIDTH,
