@@ -32,6 +32,8 @@ test.each([
   ['URIC', 'URIC', '<5', '<5', 'unassessed'],
   ['HBSAG', 'HBSAG', 'Reactive', 'Reactive', 'abnormal'],
   ['HBSAG', 'HBSAG', 'non reactive ', 'Non Reactive', 'normal'],
+  ['HBSAG', 'HBSAG', 'Reactive.', 'Reactive.', 'abnormal'],
+  ['URINE', 'PUS', '10-12/hpf.', '10-12/hpf.', 'high'],
   ['HBSAG', 'HBSAG', 'Weakly reactive', 'Weakly reactive', 'unassessed'],
   ['URINE', 'PROTEIN', '2+', '++', 'abnormal'],
   ['URINE', 'PROTEIN', 'trace', 'Trace', 'abnormal'],

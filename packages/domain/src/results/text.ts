@@ -59,9 +59,11 @@ function flagMeasure(parameter: TextParameter, measure: string): Flag {
 }
 
 function flagPart(parameter: TextParameter, part: string): Flag {
-  const preset = findPreset(parameter, part) ?? findPreset(parameter, withoutUnit(parameter, part));
+  // Phone keyboards add a full stop after two spaces.
+  const bare = withoutUnit(parameter, part.replace(/\.$/, ''));
+  const preset = findPreset(parameter, part) ?? findPreset(parameter, bare);
   if (preset && preset.flag !== 'unassessed') return preset.flag;
-  return flagMeasure(parameter, withoutUnit(parameter, preset?.value ?? part));
+  return flagMeasure(parameter, preset ? withoutUnit(parameter, preset.value) : bare);
 }
 
 function combine(flags: Flag[]): Flag {
