@@ -94,11 +94,12 @@ export const resultEndpoints = {
   linkLabel: {
     method: 'PUT',
     path: '/samples/:id/label',
-    summary: "Link a pre-printed label to a tube. The tube's own barcode still finds it",
+    summary:
+      'Link a pre-printed label to a tube, or unlink it with null. Its own barcode always finds it',
     access: ['enterResults', 'editBills'],
     params: idParams,
-    body: writeBody({ label: scannedCode }),
-    reply: z.object({ id, label: z.string() }),
+    body: writeBody({ label: scannedCode.nullable() }),
+    reply: z.object({ id, label: z.string().nullable() }),
   },
   listResultHistory: {
     method: 'GET',

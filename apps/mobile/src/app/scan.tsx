@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { FindSampleScreen } from '@/components/scan/FindSampleScreen';
 import { LinkLabelScreen } from '@/components/scan/LinkLabelScreen';
 
-/** With `link`, a sample's id, the code that is scanned becomes that tube's label. */
+/** With `link`, a sample's id, the code that is scanned becomes that tube's label, in place of `linked`. */
 export default function ScanRoute(): ReactElement {
-  const { link } = useLocalSearchParams<{ link?: string }>();
-  return link ? <LinkLabelScreen sampleId={link} /> : <FindSampleScreen />;
+  const { link, linked } = useLocalSearchParams<{ link?: string; linked?: string }>();
+  return link ? <LinkLabelScreen sampleId={link} linked={linked} /> : <FindSampleScreen />;
 }

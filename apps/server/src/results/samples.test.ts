@@ -11,7 +11,7 @@ const lab = setUpLabBench();
 const lookUp = (barcode: string, { api }: TestUser = lab.technician) =>
   api.lookUpSample({ query: { barcode } });
 
-const link = ({ id }: Sample, label: string, confirm?: string[]) =>
+const link = ({ id }: Sample, label: string | null, confirm?: string[]) =>
   lab.technician.api.linkLabel({ params: { id }, body: { label, confirm } });
 
 const moveCollection = ({ id, version }: Sample, collectedAt: string) =>
@@ -89,6 +89,16 @@ test('a pre-printed label finds its tube, keeps its leading zeros, and belongs t
   });
   await link(first, 'ab-77', ['replace_label']);
   expect(await lookUp('AB-77')).toMatchObject({ id: first.id });
+});
+
+test('a label on the wrong tube is unlinked after a yes, and can then go on the right one', async () => {
+  const [wrong, right] = [await lab.draw(['TSH']), await lab.draw(['TSH'])];
+  await link(wrong, '000777');
+  await expect(link(wrong, null)).rejects.toMatchObject({ body: { confirm: ['replace_label'] } });
+  await link(wrong, null, ['replace_label']);
+  await expect(lookUp('000777')).rejects.toMatchObject({ status: 404 });
+  await link(right, '000777');
+  expect(await lookUp('000777')).toMatchObject({ id: right.id });
 });
 
 test('the collection time can be corrected, and the range follows the age at collection', async () => {

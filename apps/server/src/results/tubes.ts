@@ -33,7 +33,7 @@ export async function linkLabel(
   const live = and(eq(samples.id, params.id), isNull(samples.voidedAt));
   const tube = found(await ctx.tx.select().from(samples).where(live).for('update'), 'sample');
   ctx.requireBranch(tube.branchId);
-  const label = allowed(readLabel(body.label));
+  const label = body.label === null ? null : allowed(readLabel(body.label));
   if (tube.label !== null && tube.label !== label) {
     ctx.ask({
       code: 'replace_label',
@@ -46,7 +46,8 @@ export async function linkLabel(
     if (sqlState(error) !== UNIQUE_VIOLATION) throw error;
     throw refusalError({
       code: 'label_taken',
-      message: 'This label is already on another sample.',
+      message:
+        'This label is already on another sample. If that is a mistake, unlink it there first.',
       field: 'label',
     });
   }

@@ -1,19 +1,25 @@
 import { readLabel } from '@pathlab/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { askUser, showToast } from '@/components';
+import { askUser, Button, showToast } from '@/components';
 import { SaveNotice } from '@/components/data';
 import { useAction, useFormStatus } from '@/services';
 import { Scanner } from './Scanner';
 
-export function LinkLabelScreen({ sampleId }: { sampleId: string }): ReactElement {
+interface Props {
+  sampleId: string;
+  /** The label that the tube has now. */
+  linked?: string;
+}
+
+export function LinkLabelScreen({ sampleId, linked }: Props): ReactElement {
   const [asking, setAsking] = useState(false);
   const linking = useAction({
     endpoint: 'linkLabel',
     record: sampleId,
     title: 'Tube label',
     onSaved({ label }) {
-      showToast(`Label ${label} linked`);
+      showToast(label === null ? 'Label unlinked' : `Label ${label} linked`);
       if (router.canGoBack()) router.back();
       else router.replace('/');
     },
@@ -41,7 +47,19 @@ export function LinkLabelScreen({ sampleId }: { sampleId: string }): ReactElemen
       submitLabel="Link"
       busy={asking || frozen}
       onCode={(code) => void link(code)}
-      notice={<SaveNotice form={linking} />}
+      notice={
+        <>
+          <SaveNotice form={linking} />
+          {!!linked && (
+            <Button
+              variant="quiet"
+              label={`Unlink ${linked}`}
+              disabled={frozen}
+              onPress={() => void linking.save({ params: { id: sampleId }, body: { label: null } })}
+            />
+          )}
+        </>
+      }
     />
   );
 }

@@ -76,12 +76,17 @@ test('a pre-printed label is linked after a yes, with its leading zeros', async 
   expect(found.id).toBe(tube.id);
 });
 
-test('the front desk links a label from the bill', async () => {
+test('the front desk links a label from the bill, and can unlink it', async () => {
   const tube = await billTube(['TSH']);
   const { billId } = await tube.staff.api.getSample({ params: { id: tube.id } });
   await renderApp('frontdesk', `/bills/${billId}`);
   await press('Link a pre-printed label');
   await holdUp('000452');
   await press('Link label');
-  await screen.findByText('Label 000452');
+  await press('Label 000452');
+  await press('Unlink 000452');
+  await press('Confirm');
+  await screen.findByText('Link a pre-printed label');
+  const lookUp = tube.staff.api.lookUpSample({ query: { barcode: '000452' } });
+  await expect(lookUp).rejects.toMatchObject({ status: 404 });
 });

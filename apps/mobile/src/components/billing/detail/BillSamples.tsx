@@ -1,9 +1,9 @@
 import type { Bill } from '@pathlab/contract';
 import { describeTube } from '@pathlab/domain';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Card, ListRow, SectionLabel, Text } from '@/components';
+import { openLabelLinking } from '@/components/scan/openLabelLinking';
 import { useCan } from '@/services';
 import { typeface } from '@/theme';
 
@@ -30,7 +30,7 @@ export function BillSamples({ samples }: Pick<Bill, 'samples'>): ReactElement | 
                 variant="quiet"
                 icon="barcode-outline"
                 label={sample.label === null ? 'Link a pre-printed label' : `Label ${sample.label}`}
-                onPress={() => router.push({ pathname: '/scan', params: { link: sample.id } })}
+                onPress={() => openLabelLinking(sample)}
                 style={styles.link}
               />
             )}

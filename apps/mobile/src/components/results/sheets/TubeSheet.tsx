@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card, KeyValue, OptionRow, Sheet } from '@/components';
+import { openLabelLinking } from '@/components/scan/openLabelLinking';
 import { useBench } from '../form/bench';
 import { CollectionTimeSheet } from './CollectionTimeSheet';
 import { EarlierValues } from './EarlierValues';
@@ -50,10 +51,10 @@ export function TubeSheet({ visible, outdated, onClose, onCorrected }: Props): R
           />
           <OptionRow
             icon="barcode-outline"
-            label={sample.label ? 'Link a different label' : 'Link a pre-printed label'}
+            label={sample.label ? 'Change or unlink the label' : 'Link a pre-printed label'}
             onPress={() => {
               onClose();
-              router.push({ pathname: '/scan', params: { link: sample.id } });
+              openLabelLinking(sample);
             }}
           />
           <EarlierValues sampleId={sample.id} />
