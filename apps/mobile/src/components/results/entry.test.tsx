@@ -47,7 +47,7 @@ test('a number on its way to being typed is refused only once the user moves on'
 
 test('a keystroke redraws its own row, and any that is calculated from it', async () => {
   await renderApp('technician', (await billTube(['LFT', 'LIPID', 'KFT', 'WIDAL'])).url);
-  await screen.findByLabelText('Albumin');
+  await screen.findByTestId('row-BH');
   const drawnBy = (label, text) => {
     mockDrawn.length = 0;
     fireEvent.changeText(screen.getByLabelText(label), text);
