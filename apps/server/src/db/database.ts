@@ -101,7 +101,9 @@ export function createDatabase(driver: Driver): Database {
   const inLab = <T>(mode: string, labId: string, work: (tx: Tx) => Promise<T>): Promise<T> => {
     if (!validate(labId)) throw new Error('A lab id must be a UUID');
     // A table's owner and superusers bypass row security, so always step down to the app's role.
-    const begin = `begin ${mode}; set local role pathlab_app; set local pathlab.lab = '${labId}'`;
+    const asLab = `set local role pathlab_app; set local pathlab.lab = '${labId}'`;
+    // Compiling a query on a large table takes longer than any of ours takes to run.
+    const begin = `begin ${mode}; ${asLab}; set local jit = off`;
     return driver.withConnection((connection) => transact(connection, begin, work));
   };
 
