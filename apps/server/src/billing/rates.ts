@@ -1,38 +1,39 @@
 import { apiError, type PricedItem } from '@pathlab/contract';
 import { DEFAULT_REFERRER, lineOfItem, type BillLine, type Paise } from '@pathlab/domain';
 import { eq, sql, type SQL } from 'drizzle-orm';
-import type { Tx } from '../db/database';
-import { found, isAnyOf } from '../db/queries';
-import { catalogItems, clients } from '../db/schema';
+import { reusableSql, type Tx } from '../db/database';
+import { found } from '../db/queries';
+import { clients } from '../db/schema';
 import { refusalError } from '../http/context';
 import type { Handlers } from '../http/handler';
 
 type CatalogRow = PricedItem & { active: boolean };
 
-async function pricedItems(tx: Tx, clientId: string | null, which: SQL): Promise<CatalogRow[]> {
-  const rows = await tx
-    .select({
-      id: catalogItems.id,
-      code: catalogItems.code,
-      name: catalogItems.name,
-      kind: catalogItems.kind,
-      active: catalogItems.active,
-      walkinPrice: catalogItems.walkinPrice,
-      testIds: sql<string[]>`array(
-        select test_id from item_tests where item_id = catalog_items.id order by position)`,
-      clientPrice: sql<Paise | null>`(
-        select price from rate_entries where item_id = catalog_items.id
-        and rate_list_id = (select rate_list_id from clients where clients.id = ${clientId}))`,
-    })
-    .from(catalogItems)
-    .where(which)
-    .orderBy(catalogItems.name);
-  return rows.map(({ clientPrice, ...item }) => ({
-    ...item,
-    price: clientPrice ?? item.walkinPrice,
-    walkinFallback: clientId !== null && clientPrice === null,
-  }));
+type StoredItem = Omit<CatalogRow, 'price' | 'walkinFallback'> & { clientPrice: Paise | null };
+
+function pricedItems(
+  which: SQL,
+): (tx: Tx, values: { clientId: string | null; itemIds?: string[] }) => Promise<CatalogRow[]> {
+  const query = reusableSql<StoredItem>(sql`
+    select id, code, name, kind, active, walkin_price as "walkinPrice", rate.price as "clientPrice",
+      to_json(array(
+        select test_id from item_tests where item_id = item.id order by position)) as "testIds"
+    from catalog_items item
+    left join rate_entries rate on rate.item_id = item.id and rate.rate_list_id =
+      (select rate_list_id from clients where id = ${sql.placeholder('clientId')})
+    where ${which} order by name`);
+  // Extends each row: copying them took a seventh of the time of a long catalogue.
+  return async (tx, values) =>
+    (await query(tx, values)).map((item) =>
+      Object.assign(item, {
+        price: item.clientPrice ?? item.walkinPrice,
+        walkinFallback: values.clientId !== null && item.clientPrice === null,
+      }),
+    );
 }
+
+const offeredItems = pricedItems(sql`active`);
+const itemsById = pricedItems(sql`id = any(${sql.placeholder('itemIds')})`);
 
 /** The items in the order given: as they are in `saved`, or else at today's rates. */
 export async function chosenLines(
@@ -40,7 +41,7 @@ export async function chosenLines(
   { itemIds, clientId }: { itemIds: string[]; clientId: string | null },
   saved: readonly BillLine[] = [],
 ): Promise<BillLine[]> {
-  const items = await pricedItems(tx, clientId, isAnyOf(catalogItems.id, itemIds));
+  const items = await itemsById(tx, { clientId, itemIds });
   return itemIds.map((itemId, index) => {
     const kept = saved.find((line) => line.itemId === itemId);
     if (kept) return kept;
@@ -84,7 +85,7 @@ export const rateHandlers = {
     if (branchId) ctx.requireBranch(branchId);
     if (clientId) found(await tx.select().from(clients).where(eq(clients.id, clientId)), 'client');
     const [items, [habits]] = await Promise.all([
-      pricedItems(tx, clientId ?? null, eq(catalogItems.active, true)),
+      offeredItems(tx, { clientId: clientId ?? null }),
       branchId ? habitsOf(tx, branchId) : [],
     ]);
     const offered = new Set(items.map(({ id }) => id));
