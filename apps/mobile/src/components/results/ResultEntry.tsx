@@ -2,14 +2,14 @@ import type { Sample, SampleParameter, SampleTest } from '@pathlab/contract';
 import { describePatient, labDay } from '@pathlab/domain';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import { EmptyState, Screen, showToast } from '@/components';
+import { Screen, showToast } from '@/components';
 import { DraftNotice, ReadNotice } from '@/components/data';
 import { useRowLimit } from '@/lib/useRowLimit';
 import { useAction, useBranchLabel, useFormStatus, type Read } from '@/services';
 import { holdsInput, parametersOf, refusalsOf, toRequestBody } from './draft';
 import { BenchContext, createCursor, stopTyping } from './form/bench';
 import { EntryFooter } from './form/EntryFooter';
-import { TestSection } from './form/TestSection';
+import { TestList } from './form/TestList';
 import { TubeStrip } from './form/TubeStrip';
 import { NotPerformedSheet } from './sheets/NotPerformedSheet';
 import { ParameterSheet } from './sheets/ParameterSheet';
@@ -123,47 +123,34 @@ export function ResultEntry({ read, latest, fresh }: Props): ReactElement {
       >
         <ReadNotice read={read} />
         <DraftNotice form={form} />
-        {sample.tests.map((it, index) => {
-          const rowLimit =
-            rowsDrawn - sample.tests.slice(0, index).flatMap(({ parameters }) => parameters).length;
-          return (
-            rowLimit > 0 && (
-              <TestSection
-                key={it.id}
-                test={it}
-                rowLimit={rowLimit}
-                onNotPerformed={setTest}
-                onOptions={setParameter}
-              />
-            )
-          );
-        })}
-        {sample.tests.length === 0 && (
-          <EmptyState
-            icon="flask-outline"
-            title="No tests on this tube"
-            message="They were taken off the bill, or the bill was cancelled."
-          />
-        )}
+        <TestList rowLimit={rowsDrawn} onNotPerformed={setTest} onOptions={setParameter} />
       </Screen>
-      <ParameterSheet parameter={parameter} onClose={() => setParameter(null)} />
-      <NotPerformedSheet test={test} onClose={() => setTest(null)} />
-      <TubeSheet
-        visible={shownSheet === 'tube'}
-        outdated={outdated}
-        onClose={closeSheet}
-        onCorrected={accept}
-      />
-      <VerifySheet visible={shownSheet === 'verify'} onClose={closeSheet} verifying={verifying} />
-      <ReviewSheet
-        visible={shownSheet === 'review'}
-        latest={latest}
-        onClose={closeSheet}
-        onAccept={(reviewed, choices) => {
-          accept(reviewed, choices);
-          closeSheet();
-        }}
-      />
+      {rowsDrawn === Infinity && (
+        <>
+          <ParameterSheet parameter={parameter} onClose={() => setParameter(null)} />
+          <NotPerformedSheet test={test} onClose={() => setTest(null)} />
+          <TubeSheet
+            visible={shownSheet === 'tube'}
+            outdated={outdated}
+            onClose={closeSheet}
+            onCorrected={accept}
+          />
+          <VerifySheet
+            visible={shownSheet === 'verify'}
+            onClose={closeSheet}
+            verifying={verifying}
+          />
+          <ReviewSheet
+            visible={shownSheet === 'review'}
+            latest={latest}
+            onClose={closeSheet}
+            onAccept={(reviewed, choices) => {
+              accept(reviewed, choices);
+              closeSheet();
+            }}
+          />
+        </>
+      )}
     </BenchContext>
   );
 }

@@ -1,7 +1,9 @@
 import dayjs from 'dayjs';
 import { createContext, use, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Calendar, type DateData } from 'react-native-calendars';
+import type { DateData } from 'react-native-calendars';
+// The package's index would bring in its agenda and timeline too, with Moment and a second list view.
+import Calendar from 'react-native-calendars/src/calendar';
 import { haptics } from '@/lib/haptics';
 import { corner, space, themedStyles, tint } from '@/theme';
 import { Row } from '../basics/Stack';

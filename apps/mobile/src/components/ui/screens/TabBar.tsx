@@ -33,7 +33,7 @@ export function TabBar({
   const current = tabs.findIndex((tab) => tab.name === state.routes[state.index]?.name);
 
   const open = (name: string, selected: boolean): void => {
-    const target = state.routes.find((route) => route.name === name)?.key;
+    const target = navigation.getState().routes.find((route) => route.name === name)?.key;
     // The screen on show answers this event by scrolling to its top.
     const event = navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
     if (selected || event.defaultPrevented) return;
@@ -52,36 +52,45 @@ export function TabBar({
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
         style={styles.tabs}
       >
-        {tabs.map(({ name, label, icon }, index) => {
-          const selected = index === current;
-          const ink = selected ? 'accent' : 'secondary';
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              aria-label={label}
-              aria-selected={selected}
-              accessibilityShowsLargeContentViewer
-              accessibilityLargeContentTitle={label}
-              onPress={() => open(name, selected)}
-              style={styles.tab}
-            >
-              <Icon name={selected ? icon : `${icon}-outline`} size={22} color={ink} />
-              <Text
-                variant="caption"
-                weight="medium"
-                color={ink}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
-              >
-                {label}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {tabs.map((tab, index) => (
+          <TabButton key={tab.name} tab={tab} selected={index === current} onOpen={open} />
+        ))}
         {width > 0 && current >= 0 && <Marker centre={((current + 0.5) * width) / tabs.length} />}
       </View>
     </View>
+  );
+}
+
+interface ButtonProps {
+  tab: Tab;
+  selected: boolean;
+  onOpen: (name: string, selected: boolean) => void;
+}
+
+function TabButton({ tab: { name, label, icon }, selected, onOpen }: ButtonProps): ReactElement {
+  const styles = useStyles();
+  const ink = selected ? 'accent' : 'secondary';
+  return (
+    <Touchable
+      role="tab"
+      aria-label={label}
+      aria-selected={selected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      onPress={() => onOpen(name, selected)}
+      style={styles.tab}
+    >
+      <Icon name={selected ? icon : `${icon}-outline`} size={22} color={ink} />
+      <Text
+        variant="caption"
+        weight="medium"
+        color={ink}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+      >
+        {label}
+      </Text>
+    </Touchable>
   );
 }
 

@@ -1,0 +1,24 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { EmptyState } from '@/components';
+import { useBench } from './bench';
+import { TestSection } from './TestSection';
+
+type Props = Omit<ComponentProps<typeof TestSection>, 'test'>;
+
+/** The tube's tests. `rowLimit` counts the rows of all of them together. */
+export function TestList({ rowLimit, ...handlers }: Props): ReactNode {
+  const { tests } = useBench().sample;
+  if (tests.length === 0) {
+    return (
+      <EmptyState
+        icon="flask-outline"
+        title="No tests on this tube"
+        message="They were taken off the bill, or the bill was cancelled."
+      />
+    );
+  }
+  return tests.map((test, index) => {
+    const left = rowLimit - tests.slice(0, index).flatMap(({ parameters }) => parameters).length;
+    return left > 0 && <TestSection key={test.id} test={test} rowLimit={left} {...handlers} />;
+  });
+}
