@@ -3,5 +3,6 @@ export { useOnline } from '@/stores/connection';
 export { serverInstant, useBranchLabel, useCan, useSession, useToday } from '@/stores/session';
 export { callApi } from './api';
 export * from './forms/useForm';
+export * from './forms/useFormState';
 export { useScreenShowing } from './reads/showing';
 export * from './reads/useRead';

@@ -14,7 +14,7 @@ import {
   Text,
 } from '@/components';
 import { PagedScreen, useChosenPeriod } from '@/components/data';
-import { formatCount } from '@/lib/wording';
+import { formatCount, joinParts } from '@/lib/wording';
 import { useBranchLabel, useList, useSession, useToday } from '@/services';
 
 const STATUSES = [
@@ -76,7 +76,7 @@ function RegisterRow(bill: SettlementRow): ReactElement {
   return (
     <ListRow
       title={bill.patientName}
-      subtitle={[bill.clientName, `Paid ${formatRupees(bill.paid)}`].filter(Boolean).join(' · ')}
+      subtitle={joinParts(bill.clientName, `Paid ${formatRupees(bill.paid)}`)}
       value={formatRupees(bill.net)}
       onPress={() => router.push(`/bills/${bill.id}`)}
       trailing={

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { showToast } from '@/components';
 import { FormSheet, type SheetControl } from '@/components/billing/saving/FormSheet';
 import { useRecordForm } from '@/components/billing/saving/useRecordForm';
+import { joinParts } from '@/lib/wording';
 import { useToday } from '@/services';
 import { PatientFields } from './PatientFields';
 import { patientLine, readPatient, typedFromPatient } from './typedPatient';
@@ -56,7 +57,7 @@ export function CorrectPatientSheet({
       mine={{
         label: 'Your input',
         value: values.name,
-        caption: typedLine.filter(Boolean).join(' · '),
+        caption: joinParts(...typedLine),
       }}
       save={{ label: 'Save patient', disabled: !status.dirty, onPress: save }}
     >

@@ -11,6 +11,7 @@ import {
   type Refusal,
   type Sex,
 } from '@pathlab/domain';
+import { joinParts } from '@/lib/wording';
 
 export interface TypedPatient {
   name: string;
@@ -70,5 +71,4 @@ export function readPatient(
 export const patientLine = (
   patient: Pick<Patient, 'birthDate' | 'sex' | 'phone'>,
   today: Day,
-): string =>
-  [describePatient(patient, today), formatPhone(patient.phone)].filter(Boolean).join(' · ');
+): string => joinParts(describePatient(patient, today), formatPhone(patient.phone));

@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 import { Screen, showToast } from '@/components';
 import { DraftNotice, ReadNotice } from '@/components/data';
 import { useRowLimit } from '@/lib/useRowLimit';
+import { joinParts } from '@/lib/wording';
 import { useAction, useBranchLabel, useFormStatus, type Read } from '@/services';
 import { holdsInput, parametersOf, refusalsOf, toRequestBody } from './draft';
 import { BenchContext, createCursor, stopTyping } from './form/bench';
@@ -17,10 +18,10 @@ import { ReviewSheet } from './sheets/ReviewSheet';
 import { TubeSheet } from './sheets/TubeSheet';
 import { VerifySheet } from './sheets/VerifySheet';
 import { useHeldSample } from './useHeldSample';
-import { joinParts } from './wording';
 
 /** The header, a test's heading and the footer. */
-const AROUND_ROWS = 220;
+const AROUND_ROWS = 230;
+const SHORTEST_ROW = 69;
 
 interface Props {
   read: Read<Sample>;
@@ -34,7 +35,7 @@ export function ResultEntry({ read, latest, fresh }: Props): ReactElement {
   const [parameter, setParameter] = useState<SampleParameter | null>(null);
   const [test, setTest] = useState<SampleTest | null>(null);
   const [worked, setWorked] = useState(false);
-  const rowsDrawn = useRowLimit(AROUND_ROWS);
+  const rowsDrawn = useRowLimit(AROUND_ROWS, SHORTEST_ROW);
 
   const done = (message: string): void => {
     setWorked(true);

@@ -11,9 +11,9 @@ import { useState, type ReactElement } from 'react';
 import { Badge, EmptyState, ListRow, SearchField, Segments, Text } from '@/components';
 import { PagedScreen } from '@/components/data';
 import { useSettled } from '@/lib/useSettled';
+import { joinParts } from '@/lib/wording';
 import { useBranchLabel, useCan, useList, useSession, useToday } from '@/services';
 import { FlagBadge } from './FlagBadge';
-import { joinParts } from './wording';
 
 const QUEUES: Record<WorkQueue, { label: string; empty: string; whence: string }> = {
   enter: {

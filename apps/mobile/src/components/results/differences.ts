@@ -9,8 +9,9 @@ import {
   readEntry,
   type Entry,
 } from '@pathlab/domain';
+import { joinParts } from '@/lib/wording';
 import { parametersOf, sameEntry, type ResultsDraft } from './draft';
-import { joinParts, stateValue } from './wording';
+import { stateValue } from './wording';
 
 export interface Difference {
   /** The parameter's id, or the test's for a comment. */

@@ -4,7 +4,8 @@ import { answer, useQuestions } from '@/components/ui/overlays/questions';
 import { act, lab, startSession, waitFor } from '@/testing/app';
 import { refreshProfile } from '../api';
 import { storedDrafts } from './draftStorage';
-import { useForm, useFormStatus, useFormValue } from './useForm';
+import { useForm } from './useForm';
+import { useFormStatus, useFormValue } from './useFormState';
 
 let clerk;
 let billBody;

@@ -2,10 +2,8 @@ import type { ApiReply, ApiRequest, EndpointName } from '@pathlab/contract';
 import type { Refusal } from '@pathlab/domain';
 import { hashKey } from '@tanstack/react-query';
 import { useEffect, useLayoutEffect, useMemo } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 import { showToast } from '@/components';
-import { useConnection, useOnline } from '@/stores/connection';
-import { useDrafts, type FormState } from '@/stores/drafts';
+import { useConnection } from '@/stores/connection';
 import { useSession } from '@/stores/session';
 import { draftId, formState, keepDraft, resetForm, updateForm } from './draftStorage';
 import { save, settle, showRefusals, type Saver, type WriteRequest } from './saving';
@@ -136,56 +134,3 @@ export function useForm<Name extends EndpointName, Values extends object>(
 export const useAction = <Name extends EndpointName>(
   options: ActionOptions<Name>,
 ): Form<Name, object> => useForm({ ...options, initial: {} });
-
-const whole = (values: unknown): unknown => values;
-
-/** Redraws only when the selected part changes. A new object or array is compared one level deep. */
-export function useFormValue<Values, Part = Values>(
-  form: FormValues<Values>,
-  select: (values: Values) => Part = whole as (values: Values) => Part,
-): Part {
-  return useDrafts(
-    useShallow((drafts) => select((drafts[form.id]?.values as Values | undefined) ?? form.initial)),
-  );
-}
-
-/** The message for one field, by its dotted path in the request's body. */
-export const useFieldError = (form: FormHandle, field: string): string | undefined =>
-  useDrafts((drafts) => drafts[form.id]?.errors?.[field]);
-
-export interface FormStatus extends Pick<FormState, 'problem' | 'errors'> {
-  dirty: boolean;
-  restored: boolean;
-  busy: boolean;
-  /** The outcome of a save is unknown, and the server could not be asked. */
-  unsettled: boolean;
-  /** Inputs should be read-only. */
-  frozen: boolean;
-  conflict: boolean;
-  notKept: boolean;
-  online: boolean;
-  canSave: boolean;
-}
-
-export function useFormStatus(form: FormHandle): FormStatus {
-  const online = useOnline();
-  return useDrafts(
-    useShallow((drafts) => {
-      const state: Partial<FormState> = drafts[form.id] ?? {};
-      const frozen = !!(state.busy || state.unsettled);
-      return {
-        dirty: !!state.values,
-        restored: !!state.restored,
-        busy: !!state.busy,
-        unsettled: !!state.unsettled && !state.busy,
-        frozen,
-        conflict: !!state.conflict,
-        notKept: !!state.notKept,
-        problem: state.problem,
-        errors: state.errors,
-        online,
-        canSave: online && !frozen,
-      };
-    }),
-  );
-}

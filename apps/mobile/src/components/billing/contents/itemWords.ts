@@ -1,6 +1,6 @@
 import type { PricedItem } from '@pathlab/contract';
 import type { BillLine, ItemKind } from '@pathlab/domain';
-import { countOf } from '@/lib/wording';
+import { countOf, joinParts } from '@/lib/wording';
 
 export const ITEM_SEARCH = 'Search tests, panels, packages';
 
@@ -12,12 +12,10 @@ export const KIND_LABELS: Record<ItemKind, string> = {
 
 /** "Package · 4 tests · Walk-in price". Empty for a single test at its own rate. */
 export const describeItem = (item: Pick<BillLine, 'kind' | 'testIds' | 'walkinFallback'>): string =>
-  [
+  joinParts(
     item.kind !== 'test' && `${KIND_LABELS[item.kind]} · ${countOf(item.testIds.length, 'test')}`,
     item.walkinFallback && 'Walk-in price',
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 
 export const describeCover = (by: BillLine): string => `Already in the ${by.kind}: ${by.name}`;
 

@@ -21,8 +21,8 @@ function BillDetail({ read, bill }: LoadedBill): ReactElement {
   const actions = actionsOn(bill, useSession().user.roles);
   const [sheet, setSheet] = useState<string | null>(null);
   const screen = useRef<ScreenHandle>(null);
-  // What is below the first screenful is drawn just after it.
-  const whole = useDeferredValue(true, false);
+  // The history is below the first screenful, and is drawn just after it.
+  const whole = useDeferredValue(true, bill.cancelledAt !== null);
   // Once a bill is settled, the clerk's next move is the next patient.
   const main: ActionName = bill.due > 0 ? 'pay' : 'newBill';
 
@@ -85,9 +85,9 @@ function BillDetail({ read, bill }: LoadedBill): ReactElement {
       <ChargeCard lines={bill.items} charge={bill} rule={bill.discountRule}>
         <BalanceLines balance={bill} />
       </ChargeCard>
+      {!bill.cancelledAt && <BillSamples samples={bill.samples} />}
       {whole && (
         <>
-          {!bill.cancelledAt && <BillSamples samples={bill.samples} />}
           <BillHistory bill={bill} onCorrect={setSheet} />
           <View>
             {row('pay')}

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
 import { ListRow, Text } from '@/components';
 import { PagedScreen } from '@/components/data';
-import { countOf } from '@/lib/wording';
+import { countOf, joinParts } from '@/lib/wording';
 import { useToday } from '@/services';
 import { BillBadge } from '../BillBadge';
 
@@ -32,9 +32,7 @@ function BillRow({ bill }: { bill: BillSummary }): ReactElement {
   return (
     <ListRow
       title={patient.name}
-      subtitle={[describePatient(patient, bill.day), tests, bill.clientName]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joinParts(describePatient(patient, bill.day), tests, bill.clientName)}
       value={formatRupees(bill.net)}
       trailing={
         <>

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { askUser, Row, Screen, SearchField, StepDots, Text } from '@/components';
 import { DraftNotice } from '@/components/data';
 import { useHardwareBack } from '@/lib/useHardwareBack';
+import { joinParts } from '@/lib/wording';
 import { useBranchLabel, useFormStatus } from '@/services';
 import { ITEM_SEARCH } from '../contents/itemWords';
 import { STEPS, type NewBill } from './newBill';
@@ -67,7 +68,7 @@ function StepScreen({ flow }: { flow: NewBillFlow }): ReactElement {
               {bill.step}
             </Text>
             <Text color="secondary" numberOfLines={1} style={styles.patient}>
-              {first ? '' : [patient, bill.client?.name].filter(Boolean).join(' · ')}
+              {first ? '' : joinParts(patient, bill.client?.name)}
             </Text>
             <StepDots count={STEPS.length} current={STEPS.indexOf(bill.step)} />
           </Row>

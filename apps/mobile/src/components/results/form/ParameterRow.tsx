@@ -10,11 +10,11 @@ import {
 import { memo, useId, useState, type ReactElement } from 'react';
 import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 import { Badge, FieldError, Icon, Row, SwitchRow, Text, Touchable } from '@/components';
+import { joinParts } from '@/lib/wording';
 import { useToday } from '@/services';
 import { space, themedStyles, TOUCH_TARGET } from '@/theme';
 import { valuePath } from '../draft';
 import { FlagBadge } from '../FlagBadge';
-import { joinParts } from '../wording';
 import { useSaveError } from './bench';
 import { PresetChips, ReasonField, TemplateChips } from './Shortcuts';
 import { useRow } from './useRow';

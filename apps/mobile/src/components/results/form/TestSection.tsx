@@ -3,10 +3,10 @@ import { fillBlanksWithNormal, isCommentLocked } from '@pathlab/domain';
 import { Fragment, memo, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Badge, Banner, Button, Column, Field, Row, Text } from '@/components';
+import { joinParts } from '@/lib/wording';
 import { useFormValue } from '@/services';
 import { space } from '@/theme';
 import { commentPath, evaluationOf, withComment } from '../draft';
-import { joinParts } from '../wording';
 import { useBench, useSaveError } from './bench';
 import { ParameterRow } from './ParameterRow';
 

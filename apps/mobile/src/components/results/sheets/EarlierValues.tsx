@@ -4,9 +4,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, ListRow, SectionLabel, Text } from '@/components';
 import { ReadFallback, ReadNotice } from '@/components/data';
+import { joinParts } from '@/lib/wording';
 import { useList, useToday } from '@/services';
 import { FlagBadge } from '../FlagBadge';
-import { joinParts, stateValue } from '../wording';
+import { stateValue } from '../wording';
 
 const CHANGE_LABELS: Record<ResultChange, string> = {
   replaced: 'Replaced',

@@ -9,11 +9,12 @@ import {
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ListRow, OptionRow, Sheet } from '@/components';
+import { joinParts } from '@/lib/wording';
 import { useToday } from '@/services';
 import { FlagBadge } from '../FlagBadge';
 import { useBench } from '../form/bench';
 import { useRow } from '../form/useRow';
-import { joinParts, stateValue } from '../wording';
+import { stateValue } from '../wording';
 import { EarlierValues } from './EarlierValues';
 
 interface Props {

@@ -4,12 +4,12 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner, Column, ListRow, Row, Sheet, Text } from '@/components';
 import { SaveButton, SaveNotice } from '@/components/data';
-import { countOf } from '@/lib/wording';
+import { countOf, joinParts } from '@/lib/wording';
 import type { Form } from '@/services';
 import { space } from '@/theme';
 import { FlagBadge } from '../FlagBadge';
 import { useBench } from '../form/bench';
-import { joinParts, stateValue } from '../wording';
+import { stateValue } from '../wording';
 
 interface Props {
   visible: boolean;
