@@ -21,6 +21,8 @@ const TILES = 6;
 const ROWS = 60;
 /** The header with its search, the shelves and the footer. */
 const AROUND_ROWS = 300;
+const TILE_HEIGHT = 80;
+const WIDEST_TILE_ROW = 4;
 
 type Shelf = ItemKind | 'all' | 'chosen';
 
@@ -38,7 +40,6 @@ export function ItemPicker(props: Props): ReactElement {
   const { catalog, chosen, reviewing, onToggle } = props;
   // The letter shows first, and the rows that match it just after.
   const search = useDeferredValue(props.search);
-  const rowLimit = useRowLimit(AROUND_ROWS);
   const [shelf, setShelf] = useState<Shelf>(reviewing ? 'chosen' : 'all');
   const searching = search.trim() !== '';
   const isChosen = ({ id }: PricedItem): boolean => hasItem(chosen, id);
@@ -46,6 +47,8 @@ export function ItemPicker(props: Props): ReactElement {
   // In name order, so that a tile keeps its place under the thumb as the counts change.
   const oftenIds = catalog.oftenBilledIds.slice(0, TILES);
   const often = catalog.items.filter(({ id }) => oftenIds.includes(id));
+  const tilesHeight = reviewing ? 0 : Math.ceil(often.length / WIDEST_TILE_ROW) * TILE_HEIGHT;
+  const rowLimit = useRowLimit(AROUND_ROWS + tilesHeight);
   // Kept from one tick to the next, so that only the ticked row is redrawn.
   const listed = useMemo(() => {
     const onShelf = catalog.items.filter(({ kind }) => shelf === 'all' || kind === shelf);

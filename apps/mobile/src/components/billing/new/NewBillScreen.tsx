@@ -1,7 +1,7 @@
 import { LIMITS } from '@pathlab/contract';
-import { useState, type ReactElement } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { askUser, Row, Screen, SearchField, StepDots, Text } from '@/components';
+import { askUser, Row, Screen, SearchField, StepDots, Text, type ScreenHandle } from '@/components';
 import { DraftNotice } from '@/components/data';
 import { useHardwareBack } from '@/lib/useHardwareBack';
 import { joinParts } from '@/lib/wording';
@@ -10,20 +10,15 @@ import { ITEM_SEARCH } from '../contents/itemWords';
 import { STEPS, type NewBill } from './newBill';
 import { NewBillFooter } from './NewBillFooter';
 import { StepBody } from './StepBody';
-import { useNewBill, type NewBillFlow } from './useNewBill';
-
-export function NewBillScreen(): ReactElement {
-  const flow = useNewBill();
-  // Each step starts afresh, at its top and with an empty search.
-  return <StepScreen key={flow.bill.step} flow={flow} />;
-}
+import { useNewBill } from './useNewBill';
 
 function searchLabel({ step, newPatient }: NewBill): string | null {
   if (step === 'Tests') return ITEM_SEARCH;
   return step === 'Patient' && !newPatient ? 'Search by name or phone' : null;
 }
 
-function StepScreen({ flow }: { flow: NewBillFlow }): ReactElement {
+export function NewBillScreen(): ReactElement {
+  const flow = useNewBill();
   const { form, bill } = flow;
   const { dirty, frozen } = useFormStatus(form);
   const [search, setSearch] = useState('');
@@ -31,6 +26,17 @@ function StepScreen({ flow }: { flow: NewBillFlow }): ReactElement {
   const label = searchLabel(bill);
   const patient = (bill.known ?? bill.newPatient)?.name;
   useHardwareBack(first || frozen ? null : flow.back);
+
+  // Each step starts afresh, at its top and with an empty search.
+  const screen = useRef<ScreenHandle>(null);
+  const [searchedStep, setSearchedStep] = useState(bill.step);
+  if (searchedStep !== bill.step) {
+    setSearchedStep(bill.step);
+    setSearch('');
+  }
+  useLayoutEffect(() => {
+    screen.current?.scrollToTop();
+  }, [bill.step]);
 
   const discard = async (): Promise<void> => {
     const sure = await askUser({
@@ -45,6 +51,7 @@ function StepScreen({ flow }: { flow: NewBillFlow }): ReactElement {
 
   return (
     <Screen
+      ref={screen}
       compact
       back
       title="New bill"
@@ -74,6 +81,7 @@ function StepScreen({ flow }: { flow: NewBillFlow }): ReactElement {
           </Row>
           {label && (
             <SearchField
+              key={bill.step}
               label={label}
               value={search}
               onChangeText={setSearch}
@@ -86,7 +94,7 @@ function StepScreen({ flow }: { flow: NewBillFlow }): ReactElement {
       footer={<NewBillFooter flow={flow} />}
     >
       <DraftNotice form={form} />
-      <StepBody flow={flow} search={search} />
+      <StepBody key={bill.step} flow={flow} search={search} />
     </Screen>
   );
 }
