@@ -12,6 +12,9 @@ import { useSessionStore } from '@/stores/session';
 import { applyProfile, endSession } from './account/sessionLife';
 import { serverAddress } from './serverAddress';
 
+const signedOut = (): ApiError =>
+  apiError('unauthenticated', 'Your session has ended. Sign in again.');
+
 const answered = (): void => useConnection.setState({ online: true, lastSyncAt: Date.now() });
 
 function reactTo(error: ApiError, name: EndpointName): void {
@@ -36,12 +39,11 @@ export async function callApi<Name extends EndpointName>(
 ): Promise<ApiReply<Name>> {
   const { token } = useSessionStore.getState();
   const gone = (): boolean => useSessionStore.getState().token !== token;
-  const signedOut = apiError('unauthenticated', 'Your session has ended. Sign in again.');
-  if (token === null) throw signedOut;
+  if (token === null) throw signedOut();
   try {
     const reply = await createLabApi({ baseUrl: serverAddress(), token })[name](request, options);
     // A late reply must not reach whoever has signed in since.
-    if (gone()) throw signedOut;
+    if (gone()) throw signedOut();
     answered();
     return reply;
   } catch (error) {

@@ -4,6 +4,7 @@ import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { Screen, showToast } from '@/components';
 import { DraftNotice, ReadNotice } from '@/components/data';
+import { afterPaint } from '@/lib/afterPaint';
 import { useRowLimit } from '@/lib/useRowLimit';
 import { joinParts } from '@/lib/wording';
 import { useAction, useBranchLabel, useFormStatus, type Read } from '@/services';
@@ -67,7 +68,10 @@ export function ResultEntry({ read, latest, fresh }: Props): ReactElement {
     sample.stage === 'pending' && !saveStatus.dirty ? parametersOf(sample)[0] : undefined,
   );
   useEffect(() => {
-    if (first?.kind === 'numeric') cursor.inputs.get(first.id)?.focus();
+    if (first?.kind !== 'numeric') return;
+    void afterPaint().then(() => {
+      if (cursor.active.getState() === null) cursor.inputs.get(first.id)?.focus();
+    });
   }, [cursor, first]);
 
   const save = async (): Promise<boolean> => {

@@ -1,6 +1,7 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import { ApiError, endpoints, type Endpoint, type EndpointName } from '@pathlab/contract';
 import { hashKey, QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
+import { afterPaint } from '@/lib/afterPaint';
 import { useSessionStore, type Session } from '@/stores/session';
 import { onSessionEnd } from '../account/sessionLife';
 import { readCache, writeCache } from '../storage/cache';
@@ -65,8 +66,9 @@ useSessionStore.subscribe(({ session }, { session: before }) => {
   void inTurn(() => emptyShelf('cache')).finally(() => queryClient.resetQueries());
 });
 
-/** Shows the stored copy while `load` runs, and leaves it on show if that fails. */
+/** Shows the stored copy first and while `load` runs, and leaves it on show if that fails. */
 export async function loadOverCopy<T>(key: QueryKey, load: () => Promise<T>): Promise<T> {
+  if (queryClient.getQueryData(key) !== undefined) await afterPaint();
   const restoring = restore(key);
   try {
     return await load();

@@ -1,16 +1,22 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { afterPaint } from '@/lib/afterPaint';
 import { space } from '@/theme';
 import { Icon } from '../basics/Icon';
 import { Field, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
 
-interface Props extends Omit<FieldProps, 'prefix' | 'suffix'> {
+interface Props extends Omit<FieldProps, 'prefix' | 'suffix' | 'ref'> {
   value: string;
   onChangeText: (text: string) => void;
 }
 
-export function SearchField(props: Props): ReactElement {
+export function SearchField({ autoFocus, ...props }: Props): ReactElement {
+  const input = useRef<TextInput>(null);
+  const [takesFocus] = useState(autoFocus);
+  useEffect(() => {
+    if (takesFocus) void afterPaint().then(() => input.current?.focus());
+  }, [takesFocus]);
   const clear = (
     <View style={styles.clear}>
       <IconButton
@@ -23,6 +29,7 @@ export function SearchField(props: Props): ReactElement {
   );
   return (
     <Field
+      ref={input}
       hideLabel
       placeholder={props.label}
       autoCapitalize="none"
