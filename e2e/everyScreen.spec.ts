@@ -1,13 +1,14 @@
 import type { Page } from '@playwright/test';
 import { readdirSync } from 'node:fs';
 import { expect, expectAccessible, signIn, test } from './support';
-import { demoAddresses, expectLoaded, VISITS } from './support/screens';
+import { counter } from './support/billing';
+import { demoAddresses, expectLoaded, OVERLAYS, VISITS } from './support/screens';
 
 test.use({ viewport: { width: 360, height: 640 } });
 
 /** Text and controls that cross the window's side, unless in a strip that scrolls sideways. */
 const cutOff = (page: Page) =>
-  page.locator('#root').evaluate((root) => {
+  page.locator('body').evaluate((root) => {
     const scrollsSideways = (element: Element | null): boolean =>
       !!element &&
       (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
@@ -63,3 +64,29 @@ for (const [role, routes] of Object.entries(VISITS)) {
     }
   });
 }
+
+test('the main sheets and dialogs are accessible and fit a small phone, in light and dark', async ({
+  page,
+  lab,
+}) => {
+  test.slow();
+  const { api, branchId } = await lab.signIn('allroles');
+  const addressOf = await demoAddresses(api, branchId);
+  await signIn(page, 'allroles');
+  for (const [route, buttons] of Object.entries(OVERLAYS)) {
+    await page.goto(addressOf(route));
+    for (const name of buttons) {
+      await test.step(`${route}: ${name}`, async () => {
+        await counter(page).button(name).click();
+        await expect(page.getByRole('dialog').getByRole('heading').first()).toBeInViewport();
+        for (const colorScheme of ['dark', 'light'] as const) {
+          await page.emulateMedia({ colorScheme });
+          await expectAccessible(page);
+        }
+        expect(await cutOff(page)).toEqual([]);
+        await page.keyboard.press('Escape');
+        await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
+      });
+    }
+  }
+});

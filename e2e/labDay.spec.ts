@@ -45,8 +45,13 @@ test('a patient is billed, tested, verified and given a report, through the scre
   await page.getByTestId('row-PH').getByRole('textbox').fill('6.5');
   await ui.button('Save').click();
   const toast = page.getByRole('status').filter({ hasText: /^.?Results saved/ });
-  const { y, height } = (await toast.boundingBox())!;
-  expect(y + height, 'the toast stays within the title bar').toBeLessThan(76);
+  await expect(async () => {
+    const { y, height } = (await toast.boundingBox())!;
+    expect(y, 'the toast is clear of the header').toBeGreaterThan(320);
+    expect(y + height, 'and of the footer').toBeLessThan(
+      (await ui.button('Report').boundingBox())!.y,
+    );
+  }).toPass({ timeout: 2000 });
   await signOut(page);
 
   await signIn(page, 'pathologist', 'OTHER');
@@ -88,6 +93,21 @@ test('a refusal about a test leads back to Tests, and the rest of the bill is ke
   await ui.button('Next: Payment').click();
   await ui.button('Save bill').click();
   await ui.expectFigures({ status: 'Settled', net: '₹300', paid: '₹300' });
+});
+
+test('a refused save scrolls to its field, and says why only there', async ({ page }) => {
+  const ui = counter(page);
+  await signIn(page, 'frontdesk');
+  await reachPayment(page, 'Noor Bano', ['CBC']);
+  await ui.field('Amount').fill('100');
+  await ui.button('Split across modes').click();
+  await expect(page.getByRole('img', { name: /^UPI QR/ })).toBeInViewport({ ratio: 1 });
+  await page.getByRole('group', { name: 'Line 1' }).getByLabel('Mode').scrollIntoViewIfNeeded();
+  await expect(ui.field('UPI reference (UTR)')).not.toBeInViewport();
+  await ui.button('Save bill').click();
+
+  await expect(page.getByText('Enter the UPI reference (UTR).')).toBeInViewport({ ratio: 1 });
+  await expect(ui.field('UPI reference (UTR)')).toBeInViewport();
 });
 
 test("a mother lab's prices are listed", async ({ page }) => {

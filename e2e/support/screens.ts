@@ -50,6 +50,19 @@ export const VISITS: Record<Role, string[]> = {
   ],
 };
 
+/** The buttons that open a sheet or a dialog, by route file. */
+export const OVERLAYS: Record<string, (string | RegExp)[]> = {
+  '(tabs)/index': ['Change branch'],
+  '(tabs)/more': [/^Sign out/],
+  'bills/[id]/index': ['Add payment', 'Correct patient', 'Cancel bill'],
+  'bills/[id]/edit': ['Add tests'],
+  'samples/[id]': ['About this tube', /^Not performed:/],
+  'report/[billId]': [/History$/],
+  mis: [/^Month:/],
+  'suppliers/[id]/purchase': [/^Date:/],
+  'suppliers/[id]/ledger': [/^Purchase/],
+};
+
 /** Gives a function from a route file to its address, showing one of DEMO's records. */
 export async function demoAddresses(api: LabApi, branchId: string) {
   const [bills, reports, samples, suppliers] = await Promise.all([

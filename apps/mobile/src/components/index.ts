@@ -36,6 +36,7 @@ export { Sheet } from './ui/overlays/Sheet';
 export { showToast } from './ui/overlays/Toast';
 export { CrashScreen } from './ui/screens/CrashScreen';
 export { ListScreen } from './ui/screens/ListScreen';
+export { useRefusalInPlace, useRevealed } from './ui/screens/revealing';
 export { Screen, type ScreenHandle } from './ui/screens/Screen';
 export { TabBar, type Tab } from './ui/screens/TabBar';
 export { UiProviders } from './ui/UiProviders';

@@ -1,6 +1,6 @@
 import { formatRecent } from '@pathlab/domain';
 import type { ComponentProps, ReactElement } from 'react';
-import { Banner, Button } from '@/components';
+import { Banner, Button, useRefusalInPlace } from '@/components';
 import { serverInstant, useFormStatus, useToday, type FormHandle } from '@/services';
 import { useDrafts } from '@/stores/drafts';
 
@@ -26,6 +26,7 @@ export function DraftNotice({ form }: { form: FormHandle }): ReactElement | null
 /** Goes just above Save, and says why a save has not gone through or cannot be made. */
 export function SaveNotice({ form }: { form: FormHandle }): ReactElement | null {
   const { unsettled, notKept, online, conflict, problem, dirty } = useFormStatus(form);
+  const besideField = useRefusalInPlace(problem);
   if (unsettled) {
     return (
       <Banner
@@ -55,7 +56,9 @@ export function SaveNotice({ form }: { form: FormHandle }): ReactElement | null 
       />
     );
   }
-  return problem ? <Banner tone="red" title="Not saved" message={problem.message} /> : null;
+  return problem && !besideField ? (
+    <Banner tone="red" title="Not saved" message={problem.message} />
+  ) : null;
 }
 
 type SaveButtonProps = { form: FormHandle } & Omit<ComponentProps<typeof Button>, 'busy'>;

@@ -54,7 +54,7 @@ export function CollectionsScreen(): ReactElement {
               />
             ))}
           </ChipRow>
-          {summary && (
+          {!!summary?.byUser.length && (
             <TakingsSummary {...{ summary, mode, collectorId }} onCollector={setCollectorId} />
           )}
         </>

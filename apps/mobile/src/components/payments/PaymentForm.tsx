@@ -1,9 +1,19 @@
 import { BILL_LIMITS } from '@pathlab/contract';
 import { PAYMENT_MODES, type Paise, type PaymentMode } from '@pathlab/domain';
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button, Column, Divider, FieldError, IconButton, Row, Segments } from '@/components';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  Button,
+  Column,
+  Divider,
+  FieldError,
+  IconButton,
+  Row,
+  Segments,
+  useRevealed,
+} from '@/components';
 import type { FormStatus } from '@/services';
+import { space } from '@/theme';
 import { MODE_OPTIONS } from './modes';
 import { PaymentLineFields } from './PaymentLineFields';
 import { blankPayment, shownAmounts, type TypedPayment } from './typedPayments';
@@ -29,6 +39,8 @@ export function PaymentForm(props: Props): ReactElement {
   const { onChange, target, path, errors = {}, collecting = false, noneLabel } = props;
   const lines = props.lines ?? [];
   const amounts = shownAmounts(lines, target);
+  const [added, setAdded] = useState(0);
+  const newest = useRevealed(added);
   const split = lines.length > 1;
   const options =
     noneLabel && !split
@@ -47,7 +59,13 @@ export function PaymentForm(props: Props): ReactElement {
   return (
     <Column>
       {(lines.length > 0 ? lines : [null]).map((line, index) => (
-        <Column key={index} role="group" aria-label={`Line ${index + 1}`}>
+        <View
+          key={index}
+          ref={index === lines.length - 1 ? newest : undefined}
+          role="group"
+          aria-label={`Line ${index + 1}`}
+          style={styles.line}
+        >
           {index > 0 && <Divider />}
           <Row gap="xs">
             <Column style={styles.modes}>
@@ -79,7 +97,7 @@ export function PaymentForm(props: Props): ReactElement {
               }
             />
           )}
-        </Column>
+        </View>
       ))}
       <FieldError message={errors[path]} />
       {lines.length > 0 && lines.length < BILL_LIMITS.paymentLines && (
@@ -87,7 +105,10 @@ export function PaymentForm(props: Props): ReactElement {
           variant="quiet"
           icon="git-branch-outline"
           label={split ? 'Add another line' : 'Split across modes'}
-          onPress={() => onChange([...lines, blankPayment(unusedMode)])}
+          onPress={() => {
+            onChange([...lines, blankPayment(unusedMode)]);
+            setAdded(added + 1);
+          }}
           style={styles.split}
         />
       )}
@@ -95,4 +116,8 @@ export function PaymentForm(props: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ modes: { flex: 1 }, split: { alignSelf: 'center' } });
+const styles = StyleSheet.create({
+  line: { gap: space.md },
+  modes: { flex: 1 },
+  split: { alignSelf: 'center' },
+});

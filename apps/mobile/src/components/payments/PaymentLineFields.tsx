@@ -1,7 +1,8 @@
 import { referenceHint } from '@pathlab/domain';
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
-import { Field, Row } from '@/components';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Field } from '@/components';
+import { space, useLargeText } from '@/theme';
 import { CashTender } from './CashTender';
 import { RupeeField } from './RupeeField';
 import { amountOrZero, type TypedPayment } from './typedPayments';
@@ -24,6 +25,7 @@ interface Props {
 /** The amount of one line, and what its mode needs besides. */
 export function PaymentLineFields(props: Props): ReactElement {
   const { line, amount, collecting, billNumber, errorAt, onChange } = props;
+  const styles = useLargeText() ? stacked : across;
   const input = (field: keyof TypedPayment) => ({
     value: line[field] ?? amount,
     error: errorAt(field),
@@ -34,7 +36,7 @@ export function PaymentLineFields(props: Props): ReactElement {
   if (line.mode === 'cash') {
     return (
       <>
-        <Row gap="md" style={styles.pair}>
+        <View style={styles.pair}>
           <RupeeField label="Amount" {...input('amount')} style={styles.half} />
           {collecting && (
             <RupeeField
@@ -44,7 +46,7 @@ export function PaymentLineFields(props: Props): ReactElement {
               style={styles.half}
             />
           )}
-        </Row>
+        </View>
         {collecting && <CashTender amount={amount} tendered={line.tendered} onChange={onChange} />}
       </>
     );
@@ -53,7 +55,7 @@ export function PaymentLineFields(props: Props): ReactElement {
     return (
       <>
         {collecting && <UpiCode amount={amountOrZero(amount)} billNumber={billNumber} />}
-        <Row gap="md" style={styles.pair}>
+        <View style={styles.pair}>
           <RupeeField label="Amount" {...input('amount')} style={styles.narrow} />
           <Field
             label="UPI reference (UTR)"
@@ -62,13 +64,13 @@ export function PaymentLineFields(props: Props): ReactElement {
             {...reference}
             style={styles.wide}
           />
-        </Row>
+        </View>
       </>
     );
   }
   return (
     <>
-      <Row gap="md" style={styles.pair}>
+      <View style={styles.pair}>
         <RupeeField label="Amount" {...input('amount')} style={styles.half} />
         <Field
           label="Card's last 4 digits"
@@ -77,7 +79,7 @@ export function PaymentLineFields(props: Props): ReactElement {
           {...input('cardLast4')}
           style={styles.half}
         />
-      </Row>
+      </View>
       <Field
         label="Approval code or RRN"
         autoCapitalize="characters"
@@ -88,9 +90,10 @@ export function PaymentLineFields(props: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  pair: { alignItems: 'flex-start' },
+const across = StyleSheet.create({
+  pair: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
   half: { flex: 1 },
   narrow: { flex: 2 },
   wide: { flex: 3 },
 });
+const stacked = StyleSheet.create({ pair: { gap: space.md }, half: {}, narrow: {}, wide: {} });

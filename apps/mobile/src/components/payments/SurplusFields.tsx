@@ -1,7 +1,8 @@
 import type { Bill } from '@pathlab/contract';
 import { billBalance, formatRupees, type Paise } from '@pathlab/domain';
 import type { ReactElement } from 'react';
-import { ChoiceCard, Column, FieldError, SectionLabel } from '@/components';
+import { View } from 'react-native';
+import { ChoiceCard, Column, FieldError, SectionLabel, useRevealed } from '@/components';
 import type { FormStatus } from '@/services';
 import { PaymentForm } from './PaymentForm';
 import { describeHeld, SURPLUS_REFUNDS, type TypedSurplus } from './surplus';
@@ -18,6 +19,7 @@ interface Props {
 /** Refund or Keep as advance. Draws nothing while no more has been paid than `net`. */
 export function SurplusFields({ bill, net, value, errors, onChange }: Props): ReactElement | null {
   const surplus = billBalance(net, bill.paid).advance;
+  const refund = useRevealed(value.action === 'refund');
   if (surplus === 0) return null;
   const amount = formatRupees(surplus);
   return (
@@ -41,13 +43,15 @@ export function SurplusFields({ bill, net, value, errors, onChange }: Props): Re
       </Column>
       <FieldError message={errors?.surplus} />
       {value.action === 'refund' && (
-        <PaymentForm
-          lines={value.lines}
-          target={surplus}
-          path={SURPLUS_REFUNDS}
-          errors={errors}
-          onChange={(lines) => onChange({ lines })}
-        />
+        <View ref={refund} collapsable={false}>
+          <PaymentForm
+            lines={value.lines}
+            target={surplus}
+            path={SURPLUS_REFUNDS}
+            errors={errors}
+            onChange={(lines) => onChange({ lines })}
+          />
+        </View>
       )}
     </Column>
   );

@@ -64,24 +64,20 @@ export function TakingsSummary({ summary, mode, collectorId, onCollector }: Prop
           <StatTile {...figure('card')} />
         </TileGrid>
       )}
-      {summary.byUser.length > 0 && (
-        <>
-          <SectionLabel>By user</SectionLabel>
-          <Card rows>
-            {summary.byUser.map((user, index) => (
-              <ListRow
-                key={user.userId}
-                title={user.userName}
-                subtitle={byMode(user)}
-                value={totalOf(user)}
-                checked={user === collector}
-                last={index === summary.byUser.length - 1}
-                onPress={() => onCollector(user === collector ? undefined : user.userId)}
-              />
-            ))}
-          </Card>
-        </>
-      )}
+      <SectionLabel>By user</SectionLabel>
+      <Card rows>
+        {summary.byUser.map((user, index) => (
+          <ListRow
+            key={user.userId}
+            title={user.userName}
+            subtitle={byMode(user)}
+            value={totalOf(user)}
+            checked={user === collector}
+            last={index === summary.byUser.length - 1}
+            onPress={() => onCollector(user === collector ? undefined : user.userId)}
+          />
+        ))}
+      </Card>
     </>
   );
 }

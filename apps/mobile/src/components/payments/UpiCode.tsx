@@ -4,13 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { Card, Column, Text } from '@/components';
 import { useSession } from '@/services';
-import { corner, space } from '@/theme';
+import { corner, space, useLargeText } from '@/theme';
 
 const CODE_SIZE = 164;
 
 /** The QR for an exact amount, made on the phone. A lab with no UPI ID gets none. */
 export function UpiCode(props: { amount: Paise; billNumber?: string }): ReactElement | null {
   const { upiId, name } = useSession().org;
+  const stacked = useLargeText();
   if (!upiId || props.amount <= 0) return null;
   const amount = formatRupees(props.amount);
   return (
@@ -23,7 +24,7 @@ export function UpiCode(props: { amount: Paise; billNumber?: string }): ReactEle
           quietZone={space.lg}
         />
       </View>
-      <Column gap="xs" style={styles.words}>
+      <Column gap="xs" style={[styles.words, stacked && styles.below]}>
         <Text variant="label" color="secondary">
           Scan to pay
         </Text>
@@ -50,4 +51,5 @@ const styles = StyleSheet.create({
   },
   paper: { borderRadius: corner.badge, overflow: 'hidden' },
   words: { flexGrow: 1, flexBasis: 110 },
+  below: { flexBasis: '100%' },
 });

@@ -33,7 +33,7 @@ export function CameraPanel(props: Props): ReactElement | null {
         <EmptyState
           icon="camera-outline"
           title="Camera access is off"
-          message="The camera only reads the barcode on a tube; no picture is kept. Allow it, or type the sample ID below."
+          message="The camera only reads the barcode on a tube; no picture is kept. Allow it, or type its number below."
           action={
             access === 'blocked'
               ? { label: 'Open settings', onPress: () => void Linking.openSettings() }

@@ -25,6 +25,7 @@ export function EntryRow({ entry, last, onReverse }: Props): ReactElement {
   return (
     <ListRow
       last={last}
+      chevron={mayReverse}
       title={entryTitle(entry)}
       subtitle={`${formatDay(entry.date)} · ${entry.branchName}`}
       value={formatRupees(owedChange(entry))}

@@ -50,9 +50,10 @@ function SupplierList({ kind, title }: { kind: SupplierKind; title: string }): R
         <EmptyState
           icon={kind === 'supplier' ? 'cube-outline' : 'business-outline'}
           title={`No ${noun}s yet`}
+          action={mayEdit ? { label: `Add the first ${noun}`, onPress: add } : undefined}
           message={
             mayEdit
-              ? 'Tap + to add one, with what the lab owes it today.'
+              ? 'Add one, with what the lab owes it today.'
               : 'They appear here once Accounts adds them.'
           }
         />

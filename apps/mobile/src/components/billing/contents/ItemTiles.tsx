@@ -35,9 +35,9 @@ export function ItemTiles({ items, isChosen, priceNote, onToggle }: Props): Reac
               {item.name}
             </Text>
             <Row spread>
-              <Text variant="label" color="secondary" tabular style={styles.price}>
+              <Text variant="label" color="secondary" style={styles.price}>
                 {priceNote(item) ??
-                  `${formatRupees(item.price)}${item.walkinFallback ? ' · Walk-in price' : ''}`}
+                  `${formatRupees(item.price)}${item.walkinFallback ? ' walk-in' : ''}`}
               </Text>
               <Icon
                 name={chosen ? 'checkmark-circle' : 'add-circle-outline'}

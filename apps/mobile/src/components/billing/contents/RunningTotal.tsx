@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row, Text } from '@/components';
+import { useLargeText } from '@/theme';
 
 interface Props {
   label?: string;
@@ -11,9 +12,10 @@ interface Props {
 
 /** The footer line that keeps a bill's total in view. */
 export function RunningTotal({ label = 'Total', total, children }: Props): ReactElement {
+  const large = useLargeText();
   return (
-    <Row gap="md">
-      <View style={styles.rest}>{children}</View>
+    <Row wrap={large} style={styles.line}>
+      <View style={large ? styles.whole : styles.rest}>{children}</View>
       <Row accessible role="status" testID="total">
         <Text color="secondary">{label}</Text>
         <Text variant="heading" tabular>
@@ -24,4 +26,8 @@ export function RunningTotal({ label = 'Total', total, children }: Props): React
   );
 }
 
-const styles = StyleSheet.create({ rest: { flex: 1 } });
+const styles = StyleSheet.create({
+  line: { justifyContent: 'flex-end' },
+  rest: { flex: 1 },
+  whole: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -43,5 +43,5 @@ export function BillSamples({ samples }: Pick<Bill, 'samples'>): ReactElement | 
 
 const styles = StyleSheet.create({
   barcode: { fontFamily: typeface.mono, letterSpacing: 2 },
-  link: { alignSelf: 'flex-start' },
+  link: { alignSelf: 'flex-start', paddingHorizontal: 0 },
 });

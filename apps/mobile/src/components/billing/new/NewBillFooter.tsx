@@ -1,6 +1,6 @@
 import { formatRupees } from '@pathlab/domain';
 import type { ReactElement } from 'react';
-import { Button, FieldError, Row, Text } from '@/components';
+import { Button, Row, Text, useRefusalInPlace } from '@/components';
 import { SaveButton, SaveNotice } from '@/components/data';
 import { BalanceAfter } from '@/components/payments/BalanceAfter';
 import { shownTotal } from '@/components/payments/typedPayments';
@@ -14,17 +14,14 @@ import type { NewBillFlow } from './useNewBill';
 export function NewBillFooter({ flow }: { flow: NewBillFlow }): ReactElement {
   const { form, bill, quote, priced } = flow;
   const { toPay, lines } = flow.settlement;
-  const { errors, frozen } = useFormStatus(form);
+  const { problem, frozen } = useFormStatus(form);
   const following = STEPS[STEPS.indexOf(bill.step) + 1];
+  useRefusalInPlace(following && problem);
   // Newest first, so that the last tap always shows.
   const names = quote.basket.lines.map(({ name }) => name).reverse();
   return (
     <>
-      {following ? (
-        <FieldError message={errors?.clientId ?? errors?.itemIds} />
-      ) : (
-        <SaveNotice form={form} />
-      )}
+      {!following && <SaveNotice form={form} />}
       <RunningTotal total={priced ? formatRupees(quote.charge.net) : '…'}>
         {!following && lines ? (
           <BalanceAfter due={toPay} paying={shownTotal(lines, toPay)} />

@@ -1,7 +1,16 @@
 import { LIMITS } from '@pathlab/contract';
 import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { askUser, Row, Screen, SearchField, StepDots, Text, type ScreenHandle } from '@/components';
+import {
+  askUser,
+  Row,
+  Screen,
+  SearchField,
+  StepDots,
+  Text,
+  type ScreenHandle,
+  FieldError,
+} from '@/components';
 import { DraftNotice } from '@/components/data';
 import { useHardwareBack } from '@/lib/useHardwareBack';
 import { joinParts } from '@/lib/wording';
@@ -20,7 +29,7 @@ function searchLabel({ step, newPatient }: NewBill): string | null {
 export function NewBillScreen(): ReactElement {
   const flow = useNewBill();
   const { form, bill } = flow;
-  const { dirty, frozen } = useFormStatus(form);
+  const { dirty, errors, frozen } = useFormStatus(form);
   const [search, setSearch] = useState('');
   const first = bill.step === 'Patient';
   const label = searchLabel(bill);
@@ -94,6 +103,7 @@ export function NewBillScreen(): ReactElement {
       footer={<NewBillFooter flow={flow} />}
     >
       <DraftNotice form={form} />
+      <FieldError message={errors?.clientId ?? errors?.itemIds} />
       <StepBody key={bill.step} flow={flow} search={search} />
     </Screen>
   );

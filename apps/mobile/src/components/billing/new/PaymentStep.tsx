@@ -1,12 +1,10 @@
 import { formatRupees, paise, usableAdvance, type Paise, type PaymentMode } from '@pathlab/domain';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { Card, ChoiceCard, Column, FieldError, HeroFigure, SwitchRow } from '@/components';
 import { MODE_OPTIONS } from '@/components/payments/modes';
 import { PaymentForm } from '@/components/payments/PaymentForm';
 import { blankPayment } from '@/components/payments/typedPayments';
 import type { FormStatus } from '@/services';
-import { space } from '@/theme';
 import type { NewBill, Settlement } from './newBill';
 
 const MODE_NOTES: Record<PaymentMode, string> = {
@@ -31,7 +29,7 @@ export function PaymentStep(props: Props): ReactElement {
   return (
     <>
       {offered > 0 && (
-        <Card rows style={styles.advance}>
+        <Card rows>
           <SwitchRow
             label={`Use ${formatRupees(offered)} advance`}
             hint={`${(bill.client ?? bill.known)?.name} has ${formatRupees(advanceHeld)} with this branch.`}
@@ -85,5 +83,3 @@ export function PaymentStep(props: Props): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ advance: { paddingVertical: space.xs } });

@@ -82,7 +82,7 @@ export const ParameterRow = memo(function ParameterRow({ parameter, onOptions }:
               color="faint"
             />
           </Row>
-          <Row gap="xs" spread style={styles.judgement}>
+          <Row gap="xs" spread wrap style={styles.judgement}>
             <Text variant="note" color="secondary" tabular style={styles.name}>
               {joinParts(
                 refText && refText !== NO_RANGE ? `Ref: ${refText}` : refText,

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
-import { typeScale, typeface, useInks, type ColorName } from '@/theme';
+import { typeScale, typeface, useInks, type ColorName, TextGrowth } from '@/theme';
 
 interface Props extends TextProps {
   variant?: keyof typeof typeScale;
@@ -10,6 +10,9 @@ interface Props extends TextProps {
   /** Gives every digit the same width, so that figures line up in a column. */
   tabular?: boolean;
 }
+
+/** Small text doubles. Large text gains no more than body text does, so that it still fits. */
+const MOST_POINTS_GAINED = 14;
 
 export function Text({
   variant = 'body',
@@ -21,9 +24,10 @@ export function Text({
   ...rest
 }: Props): ReactElement {
   const inks = useInks();
+  const growth = 1 + MOST_POINTS_GAINED / Number(typeScale[variant].fontSize);
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={Math.min(use(TextGrowth), growth)}
       {...rest}
       style={[
         variants[variant],

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '@/theme';
+import { space, useLargeText } from '@/theme';
 import { Icon } from '../basics/Icon';
 import { Row } from '../basics/Stack';
 import { useSurfaces } from '../basics/surfaces';
@@ -28,16 +28,22 @@ interface Props {
 
 export function ConflictBoxes({ chosen, onChoose, ...sides }: Props): ReactElement {
   const surfaces = useSurfaces();
+  const stacked = useLargeText();
   return (
-    <View role={onChoose && 'radiogroup'} style={styles.pair}>
+    <View role={onChoose && 'radiogroup'} style={[styles.pair, !stacked && styles.across]}>
       {(['theirs', 'mine'] as const).map((name) => {
         const { label, value, caption } = sides[name];
         const checked = chosen === name;
-        const style = [surfaces.card, styles.box, checked && surfaces.chosen];
+        const style = [
+          surfaces.card,
+          styles.box,
+          !stacked && styles.fill,
+          checked && surfaces.chosen,
+        ];
         const content = (
           <>
             <Row>
-              <Text variant="label" color="secondary" style={styles.label}>
+              <Text variant="label" color="secondary" style={styles.fill}>
                 {label}
               </Text>
               {onChoose && (
@@ -72,7 +78,8 @@ export function ConflictBoxes({ chosen, onChoose, ...sides }: Props): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', gap: space.sm },
-  box: { flex: 1, gap: space.xs, padding: space.md, borderWidth: 1 },
-  label: { flex: 1 },
+  pair: { gap: space.sm },
+  across: { flexDirection: 'row' },
+  box: { gap: space.xs, padding: space.md, borderWidth: 1 },
+  fill: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space, type ColorName } from '@/theme';
+import { space, type ColorName, useLargeText } from '@/theme';
 import { Text } from '../basics/Text';
 
 interface Props {
@@ -14,13 +14,14 @@ interface Props {
 }
 
 export function KeyValue({ label, value, strong, color, mono, testID }: Props): ReactElement {
+  const large = useLargeText();
   const isText = typeof value === 'string' || typeof value === 'number';
   return (
-    <View testID={testID} style={styles.row}>
+    <View testID={testID} style={[styles.row, large && styles.wrapping]}>
       <Text
         variant={strong ? 'money' : 'body'}
         color={strong ? 'text' : 'secondary'}
-        style={styles.label}
+        style={large ? styles.whole : styles.label}
       >
         {label}
       </Text>
@@ -30,7 +31,7 @@ export function KeyValue({ label, value, strong, color, mono, testID }: Props): 
           tabular
           align="right"
           color={color}
-          style={styles.value}
+          style={large ? styles.wholeValue : styles.value}
         >
           {value}
         </Text>
@@ -42,7 +43,11 @@ export function KeyValue({ label, value, strong, color, mono, testID }: Props): 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  row: { flexDirection: 'row', alignItems: 'center', columnGap: space.lg },
   label: { flex: 1 },
   value: { maxWidth: '65%' },
+  // A value that does not fit beside its label takes the next line.
+  wrapping: { flexWrap: 'wrap' },
+  whole: { flexGrow: 1, maxWidth: '100%' },
+  wholeValue: { marginLeft: 'auto', maxWidth: '100%' },
 });

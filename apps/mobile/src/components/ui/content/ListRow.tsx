@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GUTTER, space, themedStyles, type ColorName } from '@/theme';
+import { GUTTER, space, themedStyles, type ColorName, useLargeText } from '@/theme';
 import { Icon } from '../basics/Icon';
 import { useSurfaces } from '../basics/surfaces';
 import { Text } from '../basics/Text';
@@ -33,6 +33,18 @@ export function ListRow(props: Props): ReactElement {
     props;
   const styles = useStyles();
   const surfaces = useSurfaces();
+  // With large text the figures go under the words, so that no name or number is broken.
+  const stacked = useLargeText();
+  const end = !!(value || trailing) && (
+    <View style={stacked ? styles.below : styles.end}>
+      {!!value && (
+        <Text variant="money" align="right" color={valueColor}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+    </View>
+  );
   const content = (
     <View style={[surfaces.row, styles.row, !props.last && styles.ruled]}>
       {checked !== undefined && (
@@ -45,17 +57,9 @@ export function ListRow(props: Props): ReactElement {
       {leading}
       <TitledText title={title} subtitle={subtitle}>
         {children}
+        {stacked && end}
       </TitledText>
-      {!!(value || trailing) && (
-        <View style={styles.end}>
-          {!!value && (
-            <Text variant="money" align="right" color={valueColor}>
-              {value}
-            </Text>
-          )}
-          {trailing}
-        </View>
-      )}
+      {!stacked && end}
       {props.chevron && <Icon name="chevron-forward" size={16} color="faint" />}
     </View>
   );
@@ -79,5 +83,6 @@ const useStyles = themedStyles((palette) => ({
   row: { minHeight: 64 },
   ruled: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: palette.hairline },
   end: { alignItems: 'flex-end', gap: space.xs, maxWidth: '55%' },
+  below: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
   edgeToEdge: { marginHorizontal: -GUTTER, paddingHorizontal: GUTTER },
 }));

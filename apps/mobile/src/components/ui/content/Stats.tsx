@@ -53,7 +53,7 @@ function Figure(props: FigureProps & { hero: boolean }): ReactElement {
         variant={props.wide ? 'figure' : sizeFor(value, hero)}
         tabular
         color={color}
-        maxFontSizeMultiplier={hero ? 1.1 : 2}
+        {...(hero && { maxFontSizeMultiplier: 1.1 })}
         style={!hero && styles.value}
       >
         {value}
@@ -67,15 +67,17 @@ function Figure(props: FigureProps & { hero: boolean }): ReactElement {
   return <Touchable {...shared} aria-label={spoken} onPress={() => onPress()} />;
 }
 
-/** Tiles two to a row: four in a wide window, and one with large text. */
+/** Tiles two to a row: up to four in a wide window, and one with large text. */
 export function TileGrid({ children }: { children: ReactNode }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const room = Math.min(width, CONTENT_WIDTH) / fontScale;
-  const perRow = room >= 680 ? 4 : room >= 340 ? 2 : 1;
+  const tiles = Children.toArray(children);
+  const whenWide = tiles.length % 3 === 0 ? 3 : 4;
+  const perRow = room >= 680 ? whenWide : room >= 340 ? 2 : 1;
   return (
     <View style={styles.grid}>
-      {Children.toArray(children).map((tile, index) => (
-        <View key={index} style={[styles.cell, { flexBasis: `${100 / perRow}%` }]}>
+      {tiles.map((tile, index) => (
+        <View key={index} style={[styles.cell, { flexBasis: `${Math.floor(100 / perRow)}%` }]}>
           {tile}
         </View>
       ))}

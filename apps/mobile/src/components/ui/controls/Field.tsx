@@ -1,6 +1,6 @@
-import { useId, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { use, useId, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type TextStyle } from 'react-native';
-import { TOUCH_TARGET, space, themedStyles, typeface, usePalette } from '@/theme';
+import { TOUCH_TARGET, space, themedStyles, typeface, usePalette, TextGrowth } from '@/theme';
 import { Text } from '../basics/Text';
 import { FieldFrame, useInputStyles, type FieldFrameProps } from './FieldFrame';
 
@@ -60,7 +60,7 @@ export function Field({
           // Names, results and references are not dictionary words.
           autoCorrect={false}
           autoComplete="off"
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={use(TextGrowth)}
           placeholderTextColor={palette.faint}
           cursorColor={palette.accent}
           {...webState}

@@ -4,6 +4,7 @@ import { TOUCH_TARGET, corner, space, themedStyles } from '@/theme';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import { useAnnouncement } from '../basics/useAnnouncement';
+import { useErrorPlace } from '../screens/revealing';
 
 export interface FieldFrameProps {
   label: string;
@@ -17,10 +18,11 @@ export interface FieldFrameProps {
 /** A refusal, shown beside what caused it and read out when it appears. */
 export function FieldError({ message }: { message?: string | null }): ReactElement | null {
   const styles = useInputStyles();
+  const place = useErrorPlace(message);
   useAnnouncement(message);
   if (!message) return null;
   return (
-    <View style={styles.error}>
+    <View ref={place} collapsable={false} style={styles.error}>
       <Icon name="alert-circle" size={15} color="red" />
       <Text role="alert" variant="label" color="red" style={styles.errorText}>
         {message}

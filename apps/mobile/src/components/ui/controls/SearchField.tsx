@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { afterPaint } from '@/lib/afterPaint';
-import { space } from '@/theme';
+import { space, useLargeText } from '@/theme';
 import { Icon } from '../basics/Icon';
 import { Field, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
@@ -17,6 +17,7 @@ export function SearchField({ autoFocus, ...props }: Props): ReactElement {
   useEffect(() => {
     if (takesFocus) void afterPaint().then(() => input.current?.focus());
   }, [takesFocus]);
+  const placeholder = useLargeText() ? 'Search' : (props.placeholder ?? props.label);
   const clear = (
     <View style={styles.clear}>
       <IconButton
@@ -31,10 +32,10 @@ export function SearchField({ autoFocus, ...props }: Props): ReactElement {
     <Field
       ref={input}
       hideLabel
-      placeholder={props.label}
       autoCapitalize="none"
       enterKeyHint="search"
       {...props}
+      placeholder={placeholder}
       prefix={<Icon name="search" size={18} color="faint" />}
       suffix={props.value !== '' && clear}
     />

@@ -31,7 +31,7 @@ export function SwitchRow({ label, hint, value, onChange, disabled }: Props): Re
         accessible={false}
         tabIndex={-1}
         onPress={disabled ? undefined : () => change(!value)}
-        style={styles.words}
+        style={[styles.words, !!hint && styles.hinted]}
       >
         <TitledText title={label} subtitle={hint} color={disabled ? 'secondary' : 'text'} />
       </Pressable>
@@ -50,6 +50,7 @@ export function SwitchRow({ label, hint, value, onChange, disabled }: Props): Re
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 0 },
+  hinted: { paddingVertical: space.md },
   words: {
     flex: 1,
     flexDirection: 'row',

@@ -11,6 +11,7 @@ import { Layer } from './Layer';
 import { CoverContext, useIsTopLayer, useSheetLayer } from './layers';
 import { useQuestions } from './questions';
 import { SheetBody, type SheetContent } from './SheetBody';
+import { clearToast } from './Toast';
 
 const SHEET_WIDTH = 560;
 const HANDLE_HEIGHT = 24;
@@ -57,6 +58,9 @@ function OpenSheet({ id, visible, content }: OpenProps): ReactElement {
     if (!visible) sheet.current?.close();
     else if (drags > 0) sheet.current?.expand();
   }, [visible, drags]);
+
+  // The last save's toast would lie over this sheet, and could be read as its own.
+  useEffect(clearToast, []);
 
   const requestClose = (): void => {
     if (visible && !covered) content.onClose();

@@ -1,8 +1,9 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
-import { GUTTER, space, themedStyles } from '@/theme';
+import { GUTTER, space, themedStyles, BAR_TEXT_GROWTH, TextGrowth, useLargeText } from '@/theme';
 import { Text } from '../basics/Text';
 import { IconButton } from '../controls/IconButton';
+import { RevealerContext, useRevealer } from '../screens/revealing';
 
 export interface SheetContent {
   title: string;
@@ -27,6 +28,10 @@ export function SheetBody(props: Props): ReactElement {
   const styles = useStyles();
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
+  const revealer = useRevealer(scroller, content);
+  // Large text would leave the sheet little else, so the subtitle then scrolls with the rest.
+  const large = useLargeText();
+  const caption = !!subtitle && <Text color="secondary">{subtitle}</Text>;
 
   // The keyboard shortens the sheet, which can leave the field being typed in below the fold.
   const revealFocusedField = (visibleHeight: number): void => {
@@ -37,28 +42,35 @@ export function SheetBody(props: Props): ReactElement {
   };
 
   return (
-    <View style={{ maxHeight, paddingBottom: bottomInset }} onAccessibilityEscape={onClose}>
-      <View style={styles.header}>
-        <View style={styles.titles}>
-          <Text role="heading" aria-level={2} variant="heading">
-            {title}
-          </Text>
-          {!!subtitle && <Text color="secondary">{subtitle}</Text>}
+    <RevealerContext value={revealer}>
+      <View style={{ maxHeight, paddingBottom: bottomInset }} onAccessibilityEscape={onClose}>
+        <View style={styles.header}>
+          <View style={styles.titles}>
+            <Text role="heading" aria-level={2} variant="heading">
+              {title}
+            </Text>
+            {!large && caption}
+          </View>
+          <IconButton icon="close" label="Close" variant="quiet" onPress={onClose} />
         </View>
-        <IconButton icon="close" label="Close" variant="quiet" onPress={onClose} />
+        {!!pinned && <View style={styles.pinned}>{pinned}</View>}
+        <ScrollView
+          ref={scroller}
+          keyboardShouldPersistTaps="handled"
+          onLayout={(event) => revealFocusedField(event.nativeEvent.layout.height)}
+        >
+          <View ref={content} collapsable={false} style={styles.content}>
+            {large && caption}
+            {props.children}
+          </View>
+        </ScrollView>
+        {!!footer && (
+          <View style={styles.footer}>
+            <TextGrowth value={BAR_TEXT_GROWTH}>{footer}</TextGrowth>
+          </View>
+        )}
       </View>
-      {!!pinned && <View style={styles.pinned}>{pinned}</View>}
-      <ScrollView
-        ref={scroller}
-        keyboardShouldPersistTaps="handled"
-        onLayout={(event) => revealFocusedField(event.nativeEvent.layout.height)}
-      >
-        <View ref={content} collapsable={false} style={styles.content}>
-          {props.children}
-        </View>
-      </ScrollView>
-      {!!footer && <View style={styles.footer}>{footer}</View>}
-    </View>
+    </RevealerContext>
   );
 }
 

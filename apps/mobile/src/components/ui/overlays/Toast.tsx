@@ -1,8 +1,9 @@
-import { useEffect, type ReactElement } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { create } from 'zustand';
-import { CONTENT_WIDTH, corner, space, themedStyles, TOUCH_TARGET } from '@/theme';
+import { corner, GUTTER, space, themedStyles, TOUCH_TARGET } from '@/theme';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
 
@@ -20,10 +21,18 @@ export function clearToast(): void {
   useToast.setState({ toast: null });
 }
 
-/** Lies over the title, clear of search, the keyboard and the main button. Taps pass through it. */
+const useFloor = create(() => 0);
+
+/** Keeps toasts above what the screen in front has at its foot. */
+export function useToastFloor(height: number): void {
+  useFocusEffect(useCallback(() => useFloor.setState(height), [height]));
+}
+
+/** Floats above the screen's buttons and the keyboard. Taps pass through it. */
 export function Toast(): ReactElement | null {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const floor = useFloor();
+  const keyboard = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const toast = useToast((state) => state.toast);
 
   useEffect(() => {
@@ -34,7 +43,7 @@ export function Toast(): ReactElement | null {
 
   if (!toast) return null;
   return (
-    <View role="status" style={[styles.lane, { top: insets.top + space.xs }]}>
+    <View role="status" style={[styles.lane, { bottom: floor + keyboard + space.sm }]}>
       <View style={styles.toast}>
         <Icon name="checkmark-circle" color="page" />
         <Text weight="medium" color="page" style={styles.message}>
@@ -48,8 +57,8 @@ export function Toast(): ReactElement | null {
 const useStyles = themedStyles((palette) => ({
   lane: {
     position: 'absolute',
-    left: space.sm,
-    right: space.sm,
+    left: GUTTER,
+    right: GUTTER,
     alignItems: 'center',
     pointerEvents: 'none',
   },
@@ -58,7 +67,7 @@ const useStyles = themedStyles((palette) => ({
     alignItems: 'center',
     gap: space.sm,
     width: '100%',
-    maxWidth: CONTENT_WIDTH,
+    maxWidth: 400,
     minHeight: TOUCH_TARGET,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,

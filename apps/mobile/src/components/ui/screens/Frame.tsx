@@ -4,7 +4,8 @@ import { Platform, RefreshControl, StyleSheet, View, type RefreshControlProps } 
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { column, space, themedStyles, usePalette } from '@/theme';
+import { column, space, themedStyles, usePalette, BAR_TEXT_GROWTH, TextGrowth } from '@/theme';
+import { useToastFloor } from '../overlays/Toast';
 import { CompactHeader, LargeHeader } from './Header';
 import type { HeaderProps } from './HeaderBar';
 
@@ -53,6 +54,8 @@ export function Frame({
   // The body starts under the part of the header that scrolls away, and pads itself by as much.
   const range = title === undefined || compact ? 0 : titleRange;
 
+  useToastFloor((tabBarHeight ?? homeBar) + (footer ? footerHeight : 0));
+
   const refresh = (): void => {
     const stop = (): void => setRefreshing(false);
     setRefreshing(true);
@@ -68,12 +71,14 @@ export function Frame({
         title === undefined && { paddingTop: insets.top },
       ]}
     >
-      {title !== undefined &&
-        (compact ? (
-          <CompactHeader title={title} {...header} />
-        ) : (
-          <LargeHeader {...{ title, scrollY, range }} {...header} onRange={setTitleRange} />
-        ))}
+      <TextGrowth value={BAR_TEXT_GROWTH}>
+        {title !== undefined &&
+          (compact ? (
+            <CompactHeader title={title} {...header} />
+          ) : (
+            <LargeHeader {...{ title, scrollY, range }} {...header} onRange={setTitleRange} />
+          ))}
+      </TextGrowth>
       <View style={[styles.body, { marginTop: -range }]}>
         {renderBody({
           onScroll,
@@ -101,7 +106,7 @@ export function Frame({
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             style={[column, styles.footerContent]}
           >
-            {footer}
+            <TextGrowth value={BAR_TEXT_GROWTH}>{footer}</TextGrowth>
           </View>
         </KeyboardStickyView>
       )}

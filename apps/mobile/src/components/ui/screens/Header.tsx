@@ -87,21 +87,13 @@ export function LargeHeader(props: LargeProps): ReactElement {
           }
           style={[styles.title, shrink]}
         >
-          <Text
-            role="heading"
-            aria-level={1}
-            variant={variant}
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.2}
-          >
+          <Text role="heading" aria-level={1} variant={variant} numberOfLines={2}>
             {title}
           </Text>
         </Animated.View>
         {!!subtitle && (
           <Animated.View style={fadeOut}>
-            <Text color="secondary" maxFontSizeMultiplier={1.5}>
-              {subtitle}
-            </Text>
+            <Text color="secondary">{subtitle}</Text>
           </Animated.View>
         )}
       </View>
@@ -128,13 +120,7 @@ export function CompactHeader({
     <View style={{ paddingTop: insets.top }}>
       <View style={styles.raised} />
       <HeaderBar back={back} actions={actions}>
-        <Text
-          role="heading"
-          aria-level={1}
-          variant="barTitle"
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
-        >
+        <Text role="heading" aria-level={1} variant="barTitle" numberOfLines={2}>
           {title}
         </Text>
         <Note text={subtitle} />

@@ -7,6 +7,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { column, space } from '@/theme';
 import { Frame, SCROLLER_TAB_INDEX, type FrameProps } from './Frame';
+import { RevealerContext, useRevealer } from './revealing';
 
 /** Room kept under the focused field for its error or hint. */
 const FIELD_CLEARANCE = 48;
@@ -25,6 +26,8 @@ interface Props extends FrameProps {
 /** A page that scrolls and keeps the focused field above the keyboard. Children are 12 apart. */
 export function Screen({ scroll = true, ref, children, ...frame }: Props): ReactElement {
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
+  const content = useRef<View>(null);
+  const revealer = useRevealer(scroller, content);
   useScrollToTop(scroller);
   useImperativeHandle(ref, () => ({
     scrollToTop: () => scroller.current?.scrollTo({ y: 0, animated: false }),
@@ -42,23 +45,31 @@ export function Screen({ scroll = true, ref, children, ...frame }: Props): React
     );
   }
   return (
-    <Frame
-      {...frame}
-      renderBody={({ onScroll, refreshControl, paddingTop, paddingBottom, footerHeight }) => (
-        <KeyboardAwareScrollView
-          ref={scroller}
-          tabIndex={SCROLLER_TAB_INDEX}
-          onScroll={onScroll}
-          scrollEventThrottle={16}
-          refreshControl={refreshControl}
-          bottomOffset={footerHeight + FIELD_CLEARANCE}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.grow, { paddingTop, paddingBottom }]}
-        >
-          <View style={[column, styles.content, frame.compact && styles.underBar]}>{children}</View>
-        </KeyboardAwareScrollView>
-      )}
-    />
+    <RevealerContext value={revealer}>
+      <Frame
+        {...frame}
+        renderBody={({ onScroll, refreshControl, paddingTop, paddingBottom, footerHeight }) => (
+          <KeyboardAwareScrollView
+            ref={scroller}
+            tabIndex={SCROLLER_TAB_INDEX}
+            onScroll={onScroll}
+            scrollEventThrottle={16}
+            refreshControl={refreshControl}
+            bottomOffset={footerHeight + FIELD_CLEARANCE}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.grow, { paddingTop, paddingBottom }]}
+          >
+            <View
+              ref={content}
+              collapsable={false}
+              style={[column, styles.content, frame.compact && styles.underBar]}
+            >
+              {children}
+            </View>
+          </KeyboardAwareScrollView>
+        )}
+      />
+    </RevealerContext>
   );
 }
 

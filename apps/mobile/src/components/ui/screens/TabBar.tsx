@@ -19,6 +19,8 @@ export interface Tab {
 }
 
 const MARKER_WIDTH = 28;
+/** What the longest label needs at normal text size. Labels grow as far as their tabs allow. */
+const LABEL_WIDTH = 62;
 
 /** Shows only the tabs that it is given, whatever other routes the navigator has. */
 export function TabBar({
@@ -31,6 +33,8 @@ export function TabBar({
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   const [width, setWidth] = useState(0);
   const current = tabs.findIndex((tab) => tab.name === state.routes[state.index]?.name);
+
+  const growth = Math.max(1, Math.min(2, width / tabs.length / LABEL_WIDTH));
 
   const open = (name: string, selected: boolean): void => {
     const target = navigation.getState().routes.find((route) => route.name === name)?.key;
@@ -53,7 +57,13 @@ export function TabBar({
         style={styles.tabs}
       >
         {tabs.map((tab, index) => (
-          <TabButton key={tab.name} tab={tab} selected={index === current} onOpen={open} />
+          <TabButton
+            key={tab.name}
+            tab={tab}
+            selected={index === current}
+            onOpen={open}
+            growth={growth}
+          />
         ))}
         {width > 0 && current >= 0 && <Marker centre={((current + 0.5) * width) / tabs.length} />}
       </View>
@@ -64,10 +74,16 @@ export function TabBar({
 interface ButtonProps {
   tab: Tab;
   selected: boolean;
+  growth: number;
   onOpen: (name: string, selected: boolean) => void;
 }
 
-function TabButton({ tab: { name, label, icon }, selected, onOpen }: ButtonProps): ReactElement {
+function TabButton({
+  tab: { name, label, icon },
+  selected,
+  growth,
+  onOpen,
+}: ButtonProps): ReactElement {
   const styles = useStyles();
   const ink = selected ? 'accent' : 'secondary';
   return (
@@ -86,7 +102,7 @@ function TabButton({ tab: { name, label, icon }, selected, onOpen }: ButtonProps
         weight="medium"
         color={ink}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={growth}
       >
         {label}
       </Text>
@@ -111,7 +127,7 @@ const useStyles = themedStyles((palette) => ({
   tabs: { flexDirection: 'row', width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },
   tab: {
     flex: 1,
-    height: 56,
+    minHeight: 56,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
