@@ -40,10 +40,10 @@ export function readSurplus(
   return refunds.ok ? accept(action ? { action, refunds: refunds.value } : undefined) : refunds;
 }
 
-/** "Paid by Cash ₹400 + Card ₹100", to guide the mode of a refund. */
+/** "Paid so far: Cash ₹400 + Card ₹100", to guide the mode of a refund. */
 export function describeHeld({ payments }: Bill): string {
   const held = PAYMENT_MODES.filter((mode) => heldByMode(payments, mode) > 0).map(
     (mode) => `${PAYMENT_MODE_LABELS[mode]} ${formatRupees(heldByMode(payments, mode))}`,
   );
-  return `Paid by ${held.join(' + ') || 'advance'}`;
+  return `Paid so far: ${held.join(' + ') || 'advance'}`;
 }
