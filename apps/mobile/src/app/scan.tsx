@@ -5,6 +5,14 @@ import { LinkLabelScreen } from '@/components/scan/LinkLabelScreen';
 
 /** With `link`, a sample's id, the code that is scanned becomes that tube's label, in place of `linked`. */
 export default function ScanRoute(): ReactElement {
-  const { link, linked } = useLocalSearchParams<{ link?: string; linked?: string }>();
-  return link ? <LinkLabelScreen sampleId={link} linked={linked} /> : <FindSampleScreen />;
+  const { link, tube, linked } = useLocalSearchParams<{
+    link?: string;
+    tube?: string;
+    linked?: string;
+  }>();
+  return link ? (
+    <LinkLabelScreen sampleId={link} tube={tube} linked={linked} />
+  ) : (
+    <FindSampleScreen />
+  );
 }

@@ -1,3 +1,5 @@
+import { formatDay, type Day } from '@pathlab/domain';
+
 const COUNT = new Intl.NumberFormat('en-IN');
 
 /** "1,23,456". */
@@ -10,3 +12,7 @@ export const countOf = (count: number, noun: string): string =>
 /** "34 years · Female", leaving out the parts that are not there. */
 export const joinParts = (...parts: (string | false | null | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');
+
+/** Heads a day's rows in a list. */
+export const dayHeading = (day: Day, today?: Day): string =>
+  day === today ? 'Today' : formatDay(day, 'ddd D MMM YYYY');

@@ -1,4 +1,4 @@
-import { BOOKS, formatDay, formatRupees, type Account, type Book } from '@pathlab/domain';
+import { BOOKS, formatRupees, type Account, type Book } from '@pathlab/domain';
 import { useState, type ReactElement } from 'react';
 import {
   Card,
@@ -11,6 +11,7 @@ import {
   SelectField,
 } from '@/components';
 import { PagedScreen, useChosenPeriod } from '@/components/data';
+import { dayHeading } from '@/lib/wording';
 import { useBranchLabel, useList, useRead, useSession, useToday } from '@/services';
 import { BookRow } from './BookRow';
 import { describeBalance } from './describeBalance';
@@ -79,7 +80,7 @@ export function BooksScreen(): ReactElement {
         </>
       }
       keyOf={({ id }) => id}
-      sectionOf={({ date }) => formatDay(date, 'ddd D MMM YYYY')}
+      sectionOf={({ date }) => dayHeading(date)}
       renderItem={(entry) => <BookRow book={book} entry={entry} />}
       empty={
         <EmptyState

@@ -1,5 +1,5 @@
 import type { ApiReply, SettlementRow } from '@pathlab/contract';
-import { formatDay, formatRupees } from '@pathlab/domain';
+import { formatRupees } from '@pathlab/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import {
@@ -14,7 +14,7 @@ import {
   Text,
 } from '@/components';
 import { PagedScreen, useChosenPeriod } from '@/components/data';
-import { formatCount, joinParts } from '@/lib/wording';
+import { dayHeading, formatCount, joinParts } from '@/lib/wording';
 import { useBranchLabel, useList, useSession, useToday } from '@/services';
 
 const STATUSES = [
@@ -43,7 +43,7 @@ export function SettlementScreen(): ReactElement {
         </>
       }
       keyOf={({ id }) => id}
-      sectionOf={({ day }) => formatDay(day, 'ddd D MMM YYYY')}
+      sectionOf={({ day }) => dayHeading(day)}
       renderItem={(bill) => <RegisterRow {...bill} />}
       empty={
         <EmptyState

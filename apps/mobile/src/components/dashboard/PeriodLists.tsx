@@ -1,10 +1,10 @@
 import type { Dashboard, PeriodVisit } from '@pathlab/contract';
-import { describePatient, formatDay } from '@pathlab/domain';
+import { describePatient } from '@pathlab/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { describeRange, EmptyState, ListRow, Text, type DayRange } from '@/components';
 import { PagedScreen, useRoutePeriod } from '@/components/data';
-import { countOf } from '@/lib/wording';
+import { countOf, dayHeading } from '@/lib/wording';
 import {
   useBranchLabel,
   useCan,
@@ -71,7 +71,7 @@ function VisitList<Visit extends PeriodVisit>(props: VisitListProps<Visit>): Rea
       list={list}
       header={!!figures?.bills && <Text variant="heading">{summary(figures)}</Text>}
       keyOf={({ billId }) => billId}
-      sectionOf={({ day }) => formatDay(day, 'ddd D MMM YYYY')}
+      sectionOf={({ day }) => dayHeading(day)}
       renderItem={(visit) => (
         <ListRow
           chevron

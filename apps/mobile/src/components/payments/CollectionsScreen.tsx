@@ -1,9 +1,10 @@
-import { formatDay, paymentTitle } from '@pathlab/domain';
+import { paymentTitle } from '@pathlab/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Chip, ChipRow, DateRangeControl, EmptyState } from '@/components';
 import { whoAndWhen } from '@/components/billing/detail/history';
 import { PagedScreen, useRoutePeriod } from '@/components/data';
+import { dayHeading } from '@/lib/wording';
 import { useBranchLabel, useList, useSession, useToday } from '@/services';
 import { PaymentRow } from './PaymentRow';
 import { TakingsSummary } from './TakingsSummary';
@@ -60,7 +61,7 @@ export function CollectionsScreen(): ReactElement {
         </>
       }
       keyOf={({ id }) => id}
-      sectionOf={({ day }) => formatDay(day, 'ddd D MMM YYYY')}
+      sectionOf={({ day }) => dayHeading(day)}
       renderItem={(payment) => (
         <PaymentRow
           payment={payment}

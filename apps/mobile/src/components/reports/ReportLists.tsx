@@ -1,7 +1,6 @@
 import type { ListedReport } from '@pathlab/contract';
 import {
   describePatient,
-  formatDay,
   REPORT_STAGE_LABELS,
   REPORT_STAGES,
   type ReportStage,
@@ -11,7 +10,7 @@ import { useState, type ComponentProps, type ReactElement } from 'react';
 import { Chip, ChipRow, describeRange, EmptyState, ListRow, SearchField, Text } from '@/components';
 import { PagedScreen, useRoutePeriod } from '@/components/data';
 import { useSettled } from '@/lib/useSettled';
-import { countOf } from '@/lib/wording';
+import { countOf, dayHeading } from '@/lib/wording';
 import { useBranchLabel, useList, useRead, useSession, useToday } from '@/services';
 import { ReportBadge, STAGE_TONES } from './ReportBadge';
 
@@ -45,7 +44,7 @@ function ReportList(props: ListProps): ReactElement {
     <PagedScreen
       {...props}
       keyOf={({ billId }) => billId}
-      sectionOf={({ day }) => (day === today ? 'Today' : formatDay(day, 'ddd D MMM YYYY'))}
+      sectionOf={({ day }) => dayHeading(day, today)}
       renderItem={(report) => <ReportRow report={report} />}
     />
   );

@@ -1,18 +1,20 @@
 import { readLabel } from '@pathlab/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { askUser, Button, showToast } from '@/components';
+import { askUser, Button, showToast, Text } from '@/components';
 import { SaveNotice } from '@/components/data';
 import { useAction, useFormStatus } from '@/services';
 import { Scanner } from './Scanner';
 
 interface Props {
   sampleId: string;
+  /** Its specimen and barcode, since a bill can have several tubes. */
+  tube?: string;
   /** The label that the tube has now. */
   linked?: string;
 }
 
-export function LinkLabelScreen({ sampleId, linked }: Props): ReactElement {
+export function LinkLabelScreen({ sampleId, tube, linked }: Props): ReactElement {
   const [asking, setAsking] = useState(false);
   const linking = useAction({
     endpoint: 'linkLabel',
@@ -50,6 +52,7 @@ export function LinkLabelScreen({ sampleId, linked }: Props): ReactElement {
       notice={
         <>
           <SaveNotice form={linking} />
+          {!!tube && <Text variant="rowTitle">{`For ${tube}`}</Text>}
           {!!linked && (
             <Button
               variant="quiet"

@@ -44,7 +44,6 @@ export function Scanner({
               mono
               selectTextOnFocus
               label={fieldLabel}
-
               autoCapitalize="characters"
               enterKeyHint="go"
               value={typed}

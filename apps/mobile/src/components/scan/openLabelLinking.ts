@@ -1,5 +1,10 @@
 import type { BillSample } from '@pathlab/contract';
+import { describeTube } from '@pathlab/domain';
 import { router } from 'expo-router';
+import { joinParts } from '@/lib/wording';
 
-export const openLabelLinking = ({ id, label }: Pick<BillSample, 'id' | 'label'>): void =>
-  router.push({ pathname: '/scan', params: { link: id, linked: label ?? undefined } });
+export function openLabelLinking(sample: Omit<BillSample, 'testNames'>): void {
+  const tube = joinParts(describeTube(sample), sample.barcode);
+  const params = { link: sample.id, tube, linked: sample.label ?? undefined };
+  router.push({ pathname: '/scan', params });
+}

@@ -1,10 +1,10 @@
 import type { BillSummary } from '@pathlab/contract';
-import { describePatient, formatDay, formatInstant, formatRupees } from '@pathlab/domain';
+import { describePatient, formatInstant, formatRupees } from '@pathlab/domain';
 import { router } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
 import { ListRow, Text } from '@/components';
 import { PagedScreen } from '@/components/data';
-import { countOf, joinParts } from '@/lib/wording';
+import { countOf, dayHeading, joinParts } from '@/lib/wording';
 import { useToday } from '@/services';
 import { BillBadge } from '../BillBadge';
 
@@ -20,7 +20,7 @@ export function BillList(screen: Props): ReactElement {
     <PagedScreen
       {...screen}
       keyOf={({ id }) => id}
-      sectionOf={({ day }) => (day === today ? 'Today' : formatDay(day, 'ddd D MMM YYYY'))}
+      sectionOf={({ day }) => dayHeading(day, today)}
       renderItem={(bill) => <BillRow bill={bill} />}
     />
   );
