@@ -1,7 +1,7 @@
 import type { ApiReply, Takings } from '@pathlab/contract';
 import { paise, sumPaise, type Paise, type PaymentMode } from '@pathlab/domain';
-import { and, between, desc, eq, isNotNull, ne, sql, type SQL } from 'drizzle-orm';
-import { olderThanCursor } from '../dashboard/period';
+import { and, desc, eq, isNotNull, ne, sql, type SQL } from 'drizzle-orm';
+import { datedIn, olderThanCursor } from '../dashboard/period';
 import type { Tx } from '../db/database';
 import { toPage } from '../db/queries';
 import { payments } from '../db/schema';
@@ -65,14 +65,10 @@ const rowColumns = {
 };
 
 export const getCollections: Handlers['getCollections'] = async (ctx, { query }) => {
-  const { branchId, from, to, mode, collectorId, limit } = query;
+  const { branchId, mode, collectorId, limit } = query;
   ctx.requireBranch(branchId);
   const after = olderThanCursor(payments, query.cursor);
-  const inPeriod = and(
-    eq(payments.branchId, branchId),
-    between(payments.day, from, to),
-    isNotNull(payments.mode),
-  );
+  const inPeriod = and(datedIn(payments, query), isNotNull(payments.mode));
   const [rows, summary] = await Promise.all([
     ctx.tx
       .select(rowColumns)

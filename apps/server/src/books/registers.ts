@@ -4,7 +4,7 @@ import { and, count, eq, sql } from 'drizzle-orm';
 import {
   billsAfterCursor,
   billsCountedIn,
-  billsDatedIn,
+  datedIn,
   NEWEST_BILL_FIRST,
   notCancelled,
 } from '../dashboard/period';
@@ -33,7 +33,7 @@ export async function readMis(
       ...moneySums,
     })
     .from(bills)
-    .where(billsDatedIn({ branchId, from, to }))
+    .where(datedIn(bills, { branchId, from, to }))
     .groupBy(sql`rollup(${bills.day})`)
     .orderBy(sql`${bills.day} nulls first`);
   // The rollup's row of totals has no day, so it comes first, even in an empty month.

@@ -1,11 +1,11 @@
 import type { Dashboard } from '@pathlab/contract';
 import { paise } from '@pathlab/domain';
-import { and, between, count, countDistinct, eq, sql } from 'drizzle-orm';
+import { count, countDistinct, sql } from 'drizzle-orm';
 import type { Tx } from '../db/database';
 import { only, total } from '../db/queries';
 import { bills, payments } from '../db/schema';
 import type { Context } from '../http/context';
-import { billsCountedIn, type Period } from './period';
+import { billsCountedIn, datedIn, type Period } from './period';
 
 async function collected(tx: Tx, period: Period): Promise<Pick<Dashboard, 'cash' | 'online'>> {
   // A transfer has no mode, so it falls in neither sum.
@@ -15,9 +15,7 @@ async function collected(tx: Tx, period: Period): Promise<Pick<Dashboard, 'cash'
       online: total(sql`case when ${payments.mode} <> 'cash' then ${payments.amount} end`),
     })
     .from(payments)
-    .where(
-      and(eq(payments.branchId, period.branchId), between(payments.day, period.from, period.to)),
-    );
+    .where(datedIn(payments, period));
   return only(rows);
 }
 

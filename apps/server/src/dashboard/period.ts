@@ -3,7 +3,7 @@ import type { Day } from '@pathlab/domain';
 import { and, between, desc, eq, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 import { readCursor } from '../db/queries';
-import { bills } from '../db/schema';
+import { bills, type payments } from '../db/schema';
 
 export interface Period {
   branchId: string;
@@ -11,14 +11,21 @@ export interface Period {
   to: Day;
 }
 
-export const billsDatedIn = ({ branchId, from, to }: Period): SQL | undefined =>
-  and(eq(bills.branchId, branchId), between(bills.day, from, to));
+/** One day gets a statement of its own, whose plan PostgreSQL keeps. A range's is made each time. */
+export const datedIn = (
+  table: typeof bills | typeof payments,
+  { branchId, from, to }: Period,
+): SQL | undefined =>
+  and(
+    eq(table.branchId, branchId),
+    from === to ? eq(table.day, from) : between(table.day, from, to),
+  );
 
 /** A cancelled bill leaves all counts. */
 export const notCancelled = isNull(bills.cancelledAt);
 
 export const billsCountedIn = (period: Period): SQL | undefined =>
-  and(billsDatedIn(period), notCancelled);
+  and(datedIn(bills, period), notCancelled);
 
 export const NEWEST_BILL_FIRST = [desc(bills.day), desc(bills.id)];
 
