@@ -76,7 +76,7 @@ export function AddPatient(props: Props & { patient: TypedPatient }): ReactEleme
         onChange={onNewPatient}
         autoFocus={!patient.name}
       />
-      <PatientList title="Already on this phone" patients={relatives} onPick={onPick} />
+      <PatientList title="Known with this number" patients={relatives} onPick={onPick} />
       <Button
         variant="quiet"
         icon="search"

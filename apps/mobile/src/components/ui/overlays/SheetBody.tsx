@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import { GUTTER, space, themedStyles, BAR_TEXT_GROWTH, TextGrowth, useLargeText } from '@/theme';
 import { Text } from '../basics/Text';
 import { IconButton } from '../controls/IconButton';
+import { SCROLLER_TAB_INDEX } from '../screens/Frame';
 import { RevealerContext, useRevealer } from '../screens/revealing';
 
 export interface SheetContent {
@@ -56,6 +57,7 @@ export function SheetBody(props: Props): ReactElement {
         {!!pinned && <View style={styles.pinned}>{pinned}</View>}
         <ScrollView
           ref={scroller}
+          tabIndex={SCROLLER_TAB_INDEX}
           keyboardShouldPersistTaps="handled"
           onLayout={(event) => revealFocusedField(event.nativeEvent.layout.height)}
         >

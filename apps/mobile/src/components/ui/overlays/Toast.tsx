@@ -3,7 +3,7 @@ import { useCallback, useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { create } from 'zustand';
-import { corner, GUTTER, space, themedStyles, TOUCH_TARGET } from '@/theme';
+import { BAR_TEXT_GROWTH, corner, GUTTER, space, themedStyles, TOUCH_TARGET } from '@/theme';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
 
@@ -46,7 +46,12 @@ export function Toast(): ReactElement | null {
     <View role="status" style={[styles.lane, { bottom: floor + keyboard + space.sm }]}>
       <View style={styles.toast}>
         <Icon name="checkmark-circle" color="page" />
-        <Text weight="medium" color="page" style={styles.message}>
+        <Text
+          weight="medium"
+          color="page"
+          maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+          style={styles.message}
+        >
           {toast.message}
         </Text>
       </View>

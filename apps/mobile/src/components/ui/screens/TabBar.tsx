@@ -20,7 +20,7 @@ export interface Tab {
 
 const MARKER_WIDTH = 28;
 /** What the longest label needs at normal text size. Labels grow as far as their tabs allow. */
-const LABEL_WIDTH = 62;
+const LABEL_WIDTH = 68;
 
 /** Shows only the tabs that it is given, whatever other routes the navigator has. */
 export function TabBar({
