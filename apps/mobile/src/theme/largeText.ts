@@ -14,8 +14,10 @@ function isLarge(): boolean {
 export const useLargeText = create(isLarge);
 Dimensions.addEventListener('change', () => useLargeText.setState(isLarge()));
 
+export const PAGE_TEXT_GROWTH = 2;
+
 /** The most that the system's text size may enlarge the text inside. */
-export const TextGrowth = createContext(2);
+export const TextGrowth = createContext(PAGE_TEXT_GROWTH);
 
 /** For bars that never scroll away, which at 200% would leave a small phone no page. */
 export const BAR_TEXT_GROWTH = 1.5;

@@ -21,7 +21,7 @@ function pricedItems(
     from catalog_items item
     left join rate_entries rate on rate.item_id = item.id and rate.rate_list_id =
       (select rate_list_id from clients where id = ${sql.placeholder('clientId')})
-    where ${which} order by name`);
+    where ${which} order by lower(name)`);
   // Extends each row: copying them took a seventh of the time of a long catalogue.
   return async (tx, values) =>
     (await query(tx, values)).map((item) =>

@@ -21,7 +21,7 @@ function BillDetail({ read, bill }: LoadedBill): ReactElement {
   const actions = actionsOn(bill, useSession().user.roles);
   const [sheet, setSheet] = useState<string | null>(null);
   const screen = useRef<ScreenHandle>(null);
-  // The history is below the first screenful, and is drawn just after it.
+  // The history and the closed sheets are out of sight, and are drawn just after the first frame.
   const whole = useDeferredValue(true, bill.cancelledAt !== null);
   // Once a bill is settled, the clerk's next move is the next patient.
   const main: ActionName = bill.due > 0 ? 'pay' : 'newBill';
@@ -63,15 +63,17 @@ function BillDetail({ read, bill }: LoadedBill): ReactElement {
       }
     >
       <ReadNotice read={read} />
-      <BillSheets
-        bill={bill}
-        open={sheet}
-        onChange={(open) => {
-          setSheet(open);
-          // The new balance, or the notice of what was left unsaved, is at the top.
-          screen.current?.scrollToTop();
-        }}
-      />
+      {whole && (
+        <BillSheets
+          bill={bill}
+          open={sheet}
+          onChange={(open) => {
+            setSheet(open);
+            // The new balance, or the notice of what was left unsaved, is at the top.
+            screen.current?.scrollToTop();
+          }}
+        />
+      )}
       <BillSummaryCard bill={bill} />
       {button('useAdvance')}
       {button('refundAdvance')}

@@ -1,6 +1,6 @@
 import { use, type ReactElement, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
-import { themedStyles } from '@/theme';
+import { PAGE_TEXT_GROWTH, TextGrowth, themedStyles } from '@/theme';
 import { Dialog } from './Dialog';
 import { CoverContext, useIsTopLayer } from './layers';
 import { Toast } from './Toast';
@@ -12,7 +12,8 @@ export function Layer({ id, children }: { id: string; children: ReactNode }): Re
   const isTop = useIsTopLayer(id);
   const covered = isTop && !!cover;
   return (
-    <>
+    // A sheet may be opened from a bar, whose text grows less.
+    <TextGrowth value={PAGE_TEXT_GROWTH}>
       <View aria-hidden={covered} style={[styles.content, covered && styles.covered]}>
         {children}
       </View>
@@ -23,7 +24,7 @@ export function Layer({ id, children }: { id: string; children: ReactNode }): Re
           <Dialog />
         </>
       )}
-    </>
+    </TextGrowth>
   );
 }
 

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useRef, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { column, space } from '@/theme';
@@ -16,6 +16,7 @@ const DISMISS_KEYBOARD = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 // FlashList would otherwise fill the first screenful two rows at a time, with a layout for each.
 const FIRST_DRAW = { initialDrawBatchSize: 12 };
+const DRAW_DISTANCE = 250;
 
 interface Props<T> extends FrameProps {
   items: readonly T[];
@@ -48,6 +49,8 @@ export function ListScreen<T>({
 }: Props<T>): ReactElement {
   const list = useRef<FlashListRef<T>>(null);
   useScrollToTop(list);
+  // Rows beyond the screen's edge wait for the first frame.
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
 
   const renderRow = ({ item, index }: { item: T; index: number }): ReactElement => {
     const section = sectionOf?.(item);
@@ -76,6 +79,7 @@ export function ListScreen<T>({
           renderItem={renderRow}
           onEndReached={onEndReached}
           onEndReachedThreshold={1}
+          drawDistance={drawDistance}
           overrideProps={FIRST_DRAW}
           tabIndex={SCROLLER_TAB_INDEX}
           onScroll={onScroll}
