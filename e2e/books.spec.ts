@@ -1,11 +1,9 @@
 import { labDay } from '@pathlab/domain';
 import type { Page } from '@playwright/test';
 import { billPatient } from '../apps/server/src/testing/billing';
-import { expect, expectAccessible, signIn, test } from './support';
+import { button, expect, expectAccessible, signIn, test } from './support';
 
 const OTHER = { orgCode: 'OTHER' };
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const radio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
 const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 

@@ -50,8 +50,7 @@ for (const [role, routes] of Object.entries(VISITS)) {
     lab,
   }) => {
     test.slow();
-    const { api, branchId } = await lab.signIn('allroles');
-    const addressOf = await demoAddresses(api, branchId);
+    const addressOf = await demoAddresses(await lab.signIn('allroles'));
     await signIn(page, role);
     for (const route of routes) {
       await test.step(route, async () => {
@@ -70,8 +69,7 @@ test('the main sheets and dialogs are accessible and fit a small phone, in light
   lab,
 }) => {
   test.slow();
-  const { api, branchId } = await lab.signIn('allroles');
-  const addressOf = await demoAddresses(api, branchId);
+  const addressOf = await demoAddresses(await lab.signIn('allroles'));
   await signIn(page, 'allroles');
   for (const [route, buttons] of Object.entries(OVERLAYS)) {
     await page.goto(addressOf(route));

@@ -3,12 +3,11 @@ import { billPatient } from '../apps/server/src/testing/billing';
 import { readPdf } from '../apps/server/src/testing/readPdf';
 import { verifiedBill } from '../apps/server/src/testing/reports';
 import { enterResults, verifySample } from '../apps/server/src/testing/results';
-import { expect, expectAccessible, signIn, test } from './support';
+import { button, expect, expectAccessible, signIn, test } from './support';
 
 const PURPLE = 'rgb(106, 59, 192)';
 
 const named = (name) => ({ patient: { name, ageYears: 52, sex: 'F' } });
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const pdfOnShow = (page) => page.getByRole('document', { name: /\.pdf$/ });
 
 async function downloadedBy(page, target) {

@@ -2,12 +2,10 @@ import type { Page } from '@playwright/test';
 import { normalValues } from '../apps/server/src/demo/normalValues';
 import { billPatient } from '../apps/server/src/testing/billing';
 import { enterResults, fillSample, parameterOf } from '../apps/server/src/testing/results';
-import { expect, expectAccessible, signIn, signOut, test } from './support';
+import { button, expect, expectAccessible, signIn, signOut, test } from './support';
 import type { Lab } from './support/lab';
 
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const row = (page: Page, code: string) => page.getByTestId(`row-${code}`);
 
 /** A tube in the lab that has no other bills. */

@@ -1,13 +1,10 @@
-import { expect, expectAccessible, PASSWORD, signIn, signOut, test } from './support';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
+import { billPatient } from '../apps/server/src/testing/billing';
+import { button, expect, expectAccessible, PASSWORD, signIn, signOut, test } from './support';
 
 async function billForTsh(lab, name) {
-  const { api, branchId } = await lab.signIn('allroles', { orgCode: 'OTHER' });
-  const { items } = await api.getCatalog({ query: {} });
-  const itemIds = [items.find(({ code }) => code === 'TSH').id];
+  const staff = await lab.signIn('allroles', { orgCode: 'OTHER' });
   const patient = { name, ageYears: 34, sex: 'F' };
-  return { api, branchId, bill: await api.createBill({ body: { branchId, itemIds, patient } }) };
+  return { ...staff, bill: await billPatient(staff, ['TSH'], { patient }) };
 }
 
 test('results entered offline cannot be saved, and are there after reopening and reloading', async ({

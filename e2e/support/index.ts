@@ -44,6 +44,9 @@ export const test = base.extend<{ network: Network }, { lab: Lab }>({
   network: ({ context }, use) => use(new Network(context)),
 });
 
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+
 export async function submitSignIn(
   page: Page,
   username: string,

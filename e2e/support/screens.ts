@@ -64,7 +64,7 @@ export const OVERLAYS: Record<string, (string | RegExp)[]> = {
 };
 
 /** Gives a function from a route file to its address, showing one of DEMO's records. */
-export async function demoAddresses(api: LabApi, branchId: string) {
+export async function demoAddresses({ api, branchId }: { api: LabApi; branchId: string }) {
   const [bills, reports, samples, suppliers] = await Promise.all([
     api.listBills({ query: { branchId, status: 'due' } }),
     api.listReports({ query: { branchId, stage: 'verified' } }),

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, lab, launchApp, phone, renderApp, screen, waitFor } from '@/testing/app';
+import { billTube } from '@/testing/samples';
 import { leaveFor, press, submitSignIn, type } from '@/testing/steps';
 import { useSessionStore } from '@/stores/session';
 import { refreshProfile } from './api';
@@ -10,16 +11,8 @@ let bill;
 let sampleUrl;
 
 beforeEach(async () => {
-  clerk = await lab.signIn('allroles');
-  const { items } = await clerk.api.getCatalog({ query: {} });
-  bill = await clerk.api.createBill({
-    body: {
-      branchId: clerk.branchId,
-      itemIds: [items.find(({ code }) => code === 'TSH').id],
-      patient: { name: 'Asha Verma', ageYears: 34, sex: 'F', phone: '9876543210' },
-    },
-  });
-  sampleUrl = `/samples/${bill.samples[0].id}`;
+  const patient = { name: 'Asha Verma', ageYears: 34, sex: 'F', phone: '9876543210' };
+  ({ staff: clerk, bill, url: sampleUrl } = await billTube(['TSH'], { patient }));
 });
 
 const TSH = 'TSH';
