@@ -33,13 +33,17 @@ const skippedOffScreen: object | false = Platform.OS === 'web' && {
   containIntrinsicHeight: `auto ${TOUCH_TARGET}px`,
   overflowClipMargin: `${space.xs}px`,
 };
+/** Skipping costs a second layout when a row comes into view, so the first screenful goes without. */
+const NEVER_SKIPPED = 10;
 
 interface Props {
   parameter: SampleParameter;
+  /** Counted from 0, over all the tube's tests. */
+  place: number;
   onOptions: (parameter: SampleParameter) => void;
 }
 
-export const ParameterRow = memo(function ParameterRow({ parameter, onOptions }: Props) {
+export const ParameterRow = memo(function ParameterRow({ parameter, place, onOptions }: Props) {
   const styles = useStyles();
   const errorId = useId();
   const [row, enter] = useRow(parameter);
@@ -65,7 +69,10 @@ export const ParameterRow = memo(function ParameterRow({ parameter, onOptions }:
     enter({ value, markedAbnormal: row.markedAbnormal && value !== '' });
 
   return (
-    <View style={styles.row} testID={`row-${parameter.code}`}>
+    <View
+      style={[styles.row, place >= NEVER_SKIPPED && styles.skippedOffScreen]}
+      testID={`row-${parameter.code}`}
+    >
       <View role={OWN_FORM} style={wide ? styles.stacked : styles.beside}>
         <Touchable
           accessibilityHint="Shows more options"
@@ -169,8 +176,8 @@ function Provenance({ parameter: { previous, result } }: Pick<Props, 'parameter'
 }
 
 const useStyles = themedStyles((palette) => ({
+  skippedOffScreen: { ...skippedOffScreen },
   row: {
-    ...skippedOffScreen,
     gap: space.xs,
     paddingVertical: 10,
     borderTopColor: palette.hairline,

@@ -3,9 +3,8 @@ import { EmptyState } from '@/components';
 import { useBench } from './bench';
 import { TestSection } from './TestSection';
 
-type Props = Omit<ComponentProps<typeof TestSection>, 'test'>;
+type Props = Omit<ComponentProps<typeof TestSection>, 'test' | 'rowsBefore'>;
 
-/** The tube's tests. `rowLimit` counts the rows of all of them together. */
 export function TestList({ rowLimit, ...handlers }: Props): ReactNode {
   const { tests } = useBench().sample;
   if (tests.length === 0) {
@@ -18,7 +17,8 @@ export function TestList({ rowLimit, ...handlers }: Props): ReactNode {
     );
   }
   return tests.map((test, index) => {
-    const left = rowLimit - tests.slice(0, index).flatMap(({ parameters }) => parameters).length;
-    return left > 0 && <TestSection key={test.id} test={test} rowLimit={left} {...handlers} />;
+    const rowsBefore = tests.slice(0, index).flatMap(({ parameters }) => parameters).length;
+    if (rowsBefore >= rowLimit) return null;
+    return <TestSection key={test.id} {...{ test, rowsBefore, rowLimit }} {...handlers} />;
   });
 }

@@ -12,7 +12,9 @@ import { ParameterRow } from './ParameterRow';
 
 interface Props {
   test: SampleTest;
-  /** Draws no more than this many rows. */
+  /** The rows of the tube's earlier tests. */
+  rowsBefore: number;
+  /** The most rows to draw, counting those before. */
   rowLimit: number;
   onNotPerformed: (test: SampleTest) => void;
   onOptions: (parameter: SampleParameter) => void;
@@ -25,6 +27,7 @@ type OfTest = Pick<Props, 'test'>;
 
 export const TestSection = memo(function TestSection({
   test,
+  rowsBefore,
   rowLimit,
   onNotPerformed,
   onOptions,
@@ -45,9 +48,9 @@ export const TestSection = memo(function TestSection({
         {!!test.amendedAt && <Badge label="Amended" tone="purple" />}
       </Row>
       {test.fillNormal && unfinished && <FillNormal test={test} />}
-      {test.parameters.slice(0, rowLimit).map((parameter) => (
+      {test.parameters.slice(0, rowLimit - rowsBefore).map((parameter, index) => (
         <Fragment key={parameter.id}>
-          <ParameterRow parameter={parameter} onOptions={onOptions} />
+          <ParameterRow parameter={parameter} place={rowsBefore + index} onOptions={onOptions} />
           {parameter === lastOfDifferential && <DifferentialNotice test={test} />}
         </Fragment>
       ))}
