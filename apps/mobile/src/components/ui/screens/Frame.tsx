@@ -1,13 +1,13 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { use, useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, RefreshControl, StyleSheet, View, type RefreshControlProps } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, space, themedStyles, usePalette, BAR_TEXT_GROWTH, TextGrowth } from '@/theme';
 import { useToastFloor } from '../overlays/Toast';
 import { CompactHeader, LargeHeader } from './Header';
 import type { HeaderProps } from './HeaderBar';
+import { KeyboardStickyView } from './keyboardViews';
 
 /** Lets a keyboard scroll a page that has no control on it. */
 export const SCROLLER_TAB_INDEX = Platform.OS === 'web' ? 0 : undefined;

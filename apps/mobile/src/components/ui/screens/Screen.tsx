@@ -1,12 +1,9 @@
 import { useScrollToTop } from 'expo-router';
 import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  type KeyboardAwareScrollViewRef,
-} from 'react-native-keyboard-controller';
 import { column, space } from '@/theme';
 import { Frame, SCROLLER_TAB_INDEX, type FrameProps } from './Frame';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from './keyboardViews';
 import { RevealerContext, useRevealer } from './revealing';
 
 /** Room kept under the focused field for its error or hint. */
