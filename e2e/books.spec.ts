@@ -72,6 +72,11 @@ test.describe('with a day of bills', () => {
     await page.goto('/app/mis');
     await expect(page.getByTestId('mis-totals')).toContainText(/Net₹1,100.*Outstanding₹349.50/);
     await expectAccessible(page);
+    const phone = page.viewportSize()!;
+    await expect(page.getByText('Swipe for more columns')).toBeVisible();
+    await page.setViewportSize({ width: 1280, height: 800 });
+    await expect(page.getByText('Swipe for more columns')).toBeHidden();
+    await page.setViewportSize(phone);
     await button(page, 'Previous month').click();
     await expect(shown(page, /^No bills in /)).toBeVisible();
 

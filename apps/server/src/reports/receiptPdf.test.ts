@@ -44,6 +44,19 @@ test('a large advance is grouped the Indian way, in figures and in words', async
   expect(text).toContain('One Lakh Twenty Three Thousand Four Hundred Fifty Six Rupees And Fifty');
 });
 
+test("a transfer names the other bill's number unbroken", async () => {
+  const source = await billPatient(desk, ['CBC'], {
+    payments: [{ mode: 'cash', amount: 500_00 }],
+    confirm: ['keep_as_advance'],
+  });
+  const later = await billPatient(desk, ['TSH'], {
+    patientId: source.patientId,
+    useAdvance: 200_00,
+  });
+  expect((await receiptOf(later)).text).toContain(source.number);
+  expect((await receiptOf(source)).text).toContain(later.number);
+});
+
 test('a refund is listed, and a cancelled bill says so', async () => {
   const { id, version } = await billPatient(desk, ['CBC', 'URINE'], {
     payments: [{ mode: 'cash', amount: 500_00 }],

@@ -15,6 +15,12 @@ import type { Fact, ReceiptView } from '../pdf/views';
 
 const printed = (amount: Paise): string => formatRupees(amount, 'always');
 
+/** A transfer's bill number gets a line of its own, or it would break at one of its slashes. */
+function printedTitle(payment: Bill['payments'][number]): string {
+  const other = payment.otherBillNumber;
+  return other ? paymentTitle(payment).replace(` ${other}`, `\n${other}`) : paymentTitle(payment);
+}
+
 function totalsOf(bill: Bill): ReceiptView['totals'] {
   const line = (label: string, amount: Paise, strong = false): ReceiptView['totals'][number] => ({
     label,
@@ -70,7 +76,7 @@ export function receiptContent(bill: Bill): Omit<ReceiptView, 'kind' | 'statione
     totals: totalsOf(bill),
     payments: bill.payments.map((payment) => ({
       at: formatInstant(payment.at),
-      what: paymentTitle(payment),
+      what: printedTitle(payment),
       reference: paymentReference(payment),
       takenBy: payment.userName,
       amount: printed(payment.amount),

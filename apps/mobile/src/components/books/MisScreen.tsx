@@ -10,9 +10,7 @@ import {
   PickerSheet,
   Row,
   Screen,
-  SectionLabel,
   SelectField,
-  Text,
 } from '@/components';
 import { Loaded } from '@/components/data';
 import { useBranchLabel, useRead, useSession, useToday } from '@/services';
@@ -58,15 +56,6 @@ export function MisScreen(): ReactElement {
                   />
                 ))}
               </Card>
-              <SectionLabel
-                trailing={
-                  <Text variant="caption" color="faint">
-                    Swipe for more columns
-                  </Text>
-                }
-              >
-                By day
-              </SectionLabel>
               <MisTable days={days} totals={totals} />
             </>
           )

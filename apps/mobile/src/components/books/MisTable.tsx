@@ -1,8 +1,8 @@
 import type { ApiReply, MisFigures } from '@pathlab/contract';
 import { formatDay } from '@pathlab/domain';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Card, Text } from '@/components';
+import { Card, SectionLabel, Text } from '@/components';
 import { space, themedStyles } from '@/theme';
 import { MIS_COLUMNS } from './misColumns';
 
@@ -42,31 +42,47 @@ const spoken = ({ name, cells }: TableRow): string =>
 export function MisTable(mis: ApiReply<'getMis'>): ReactElement {
   const styles = useStyles();
   const rows = tableRows(mis);
+  const [room, setRoom] = useState(0);
+  const [width, setWidth] = useState(0);
+  const hint = width > room + 1 && (
+    <Text variant="caption" color="faint">
+      Swipe for more columns
+    </Text>
+  );
   return (
-    <Card rows style={styles.table}>
-      <View style={styles.days}>
-        {rows.map((row, index) => (
-          <View
-            key={index}
-            accessible
-            role="group"
-            aria-hidden={row === HEADING}
-            aria-label={spoken(row)}
-          >
-            <Cell kind={row.kind} text={row.name} />
-          </View>
-        ))}
-      </View>
-      <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.grow}>
-        {HEADING.cells.map((label, column) => (
-          <View key={label} aria-hidden style={styles.grow}>
-            {rows.map(({ kind, cells }, index) => (
-              <Cell key={index} kind={kind} text={cells[column]} align="right" />
-            ))}
-          </View>
-        ))}
-      </ScrollView>
-    </Card>
+    <>
+      <SectionLabel trailing={hint}>By day</SectionLabel>
+      <Card rows style={styles.table}>
+        <View style={styles.days}>
+          {rows.map((row, index) => (
+            <View
+              key={index}
+              accessible
+              role="group"
+              aria-hidden={row === HEADING}
+              aria-label={spoken(row)}
+            >
+              <Cell kind={row.kind} text={row.name} />
+            </View>
+          ))}
+        </View>
+        <ScrollView
+          horizontal
+          onLayout={(event) => setRoom(event.nativeEvent.layout.width)}
+          onContentSizeChange={setWidth}
+          tabIndex={0}
+          contentContainerStyle={styles.grow}
+        >
+          {HEADING.cells.map((label, column) => (
+            <View key={label} aria-hidden style={styles.grow}>
+              {rows.map(({ kind, cells }, index) => (
+                <Cell key={index} kind={kind} text={cells[column]} align="right" />
+              ))}
+            </View>
+          ))}
+        </ScrollView>
+      </Card>
+    </>
   );
 }
 
